@@ -3,7 +3,8 @@ import { formatPaise, fromPaise, toPaise } from './money.js';
 import { invalidInput, Refusal } from './refusal.js';
 import { chargedRate, placeOfSupply, priceSale } from './tax.js';
 
-export const PAYMENT_MODES = ['cash', 'upi', 'bank', 'cheque'];
+export const PAYMENT_MODE_NAMES = { cash: 'Cash', upi: 'UPI', bank: 'Bank', cheque: 'Cheque' };
+export const PAYMENT_MODES = Object.keys(PAYMENT_MODE_NAMES);
 
 const identityOf = ({ name, address, gstin, stateCode }) => ({
   name,
@@ -39,9 +40,9 @@ function invoiceLine(line, business, products) {
 }
 
 /** A walk-in pays in full, in cash unless said. A customer's bill is on credit unless said. */
-function paymentWithBill(payment, party, totalPaise) {
-  if (!payment && party) return null;
-  return { mode: payment?.mode ?? 'cash', amount: payment?.amount ?? fromPaise(totalPaise) };
+export function paymentWithBill(payment, partyId, total) {
+  if (!payment && partyId) return null;
+  return { mode: payment?.mode ?? 'cash', amount: payment?.amount ?? total };
 }
 
 /**
@@ -67,7 +68,7 @@ export function draftInvoice({ bill, business, party, products, today }) {
     buyer,
     lines: lines.map((line, index) => ({ ...line, ...toApiFields(priced.lines[index]) })),
     ...toApiFields(priced.totals),
-    payment: paymentWithBill(bill.payment, party, priced.totals.totalPaise),
+    payment: paymentWithBill(bill.payment, party?.id, fromPaise(priced.totals.totalPaise)),
     bankDetails: business.bankDetails ?? null,
     upiId: business.upiId ?? null,
     terms: business.terms ?? null,

@@ -6,7 +6,6 @@ const CODES_BY_STATUS = {
     'already_decided',
     'already_invoiced',
     'already_member',
-    'already_reversed',
     'awaiting_owner',
     'bill_retired',
     'category_in_use',
@@ -58,12 +57,19 @@ export class Refusal extends Error {
 export const invalidInput = (message, field) =>
   new Refusal('invalid_input', message, field && { field });
 
+function refusalOf(error) {
+  if (error instanceof Refusal) return { refusal: error };
+  throw error;
+}
+
 /** Runs a rule and gives `{ value }` or `{ refusal }`, for callers that go on after a "no". */
 export function attempt(rule) {
   try {
     return { value: rule() };
   } catch (error) {
-    if (error instanceof Refusal) return { refusal: error };
-    throw error;
+    return refusalOf(error);
   }
 }
+
+/** `attempt` for work that is under way. */
+export const outcomeOf = (promise) => promise.then((value) => ({ value }), refusalOf);

@@ -28,7 +28,7 @@ const business = field.record({
   lowStockAlerts: field.flag('lowStockAlerts').optional(),
 });
 
-export const newBusinessSchema = field.settledBy(business, (fields) => ({
+export const newBusinessSchema = field.settledBy(business.extend({ id: field.id('id').optional() }), (fields) => ({
   stateCode: settleState(fields),
   chargesGst: settleChargesGst(fields),
 }));

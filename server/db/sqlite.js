@@ -1,0 +1,39 @@
+import { closeSync, mkdirSync, openSync } from 'node:fs';
+import { dirname } from 'node:path';
+import Database from 'better-sqlite3';
+import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+
+class LockingDriver extends SqliteDriver {
+  // A deferred write can fail half way when it meets another process's lock.
+  async beginTransaction(connection, { accessMode }) {
+    const statement = accessMode === 'read only' ? 'begin' : 'begin immediate';
+    await connection.executeQuery(CompiledQuery.raw(statement));
+  }
+}
+
+class AtomicMigrationAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+/** SQLite gives its journal files the mode of the database file. */
+export function createPrivateFile(path, flags) {
+  mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
+  closeSync(openSync(path, flags, 0o600));
+}
+
+export function sqliteDialect(path) {
+  if (path !== ':memory:') createPrivateFile(path, 'a');
+  const database = new Database(path);
+  database.pragma('journal_mode = WAL');
+  // A WAL file reopens as NORMAL, which can lose an acknowledged bill in a power cut.
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  // A purged account must not linger in free pages.
+  database.pragma('secure_delete = ON');
+  return Object.assign(new SqliteDialect({ database }), {
+    createDriver: () => new LockingDriver({ database }),
+    createAdapter: () => new AtomicMigrationAdapter(),
+  });
+}

@@ -1,0 +1,3 @@
+import { field } from '@wholesale/rules';
+
+export const idParam = field.record({ id: field.id('The id in the address') });

@@ -1,0 +1,53 @@
+import { availability, fromBps, fromMilli, fromPaise } from '@wholesale/rules';
+import { changeList } from '../db/changes.js';
+import { firstOr404, ifGiven, isoTime } from '../db/rows.js';
+
+const readChanges = changeList('products');
+
+const forRetailer = (row) => ({
+  id: row.id,
+  categoryId: row.categoryId,
+  name: row.name,
+  sku: row.sku,
+  barcode: row.barcode,
+  hsn: row.hsn,
+  unit: row.unit,
+  gstRate: fromBps(row.gstRateBps),
+  mrp: ifGiven(row.mrpPaise, fromPaise),
+  wholesalePrice: fromPaise(row.wholesalePricePaise),
+  minOrderQty: row.minOrderQty,
+  active: Boolean(row.active),
+  availability: availability(row.stockMilli, row.reorderLevel),
+  updatedAt: isoTime(row.updatedAt),
+});
+
+const forWholesaler = (row) => ({
+  ...forRetailer(row),
+  reorderLevel: row.reorderLevel,
+  stock: fromMilli(row.stockMilli),
+});
+
+/** A deleted product's row stays, inactive, so that phones learn of its removal. */
+function viewFor(scope) {
+  const rows = scope.select('products').selectAll();
+  const [flag, shown, present] = scope.can('viewBusiness')
+    ? ['deleted', 0, forWholesaler]
+    : ['active', 1, forRetailer];
+  const isVisible = (row) => row[flag] === shown;
+  return { rows, visible: rows.where(flag, '=', shown), isVisible, present };
+}
+
+export const listProducts = (scope, page) => readChanges(scope, page, viewFor(scope));
+
+export async function readProduct(scope, id) {
+  const { visible, present } = viewFor(scope);
+  return present(await firstOr404(visible.where('id', '=', id), 'product'));
+}
+
+/** Those of the lines' products that this member can see, by id. */
+export async function readProductsOf(scope, lines) {
+  const { visible, present } = viewFor(scope);
+  const ids = [...new Set(lines.map((line) => line.productId))];
+  const rows = await visible.where('id', 'in', ids).execute();
+  return new Map(rows.map((row) => [row.id, present(row)]));
+}
