@@ -1,0 +1,3 @@
+import Constants from 'expo-constants';
+
+export const servedFrom = { devHost: Constants.expoConfig?.hostUri?.replace(/:\d+.*$/, '') };

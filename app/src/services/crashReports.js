@@ -1,0 +1,49 @@
+import * as Sentry from '@sentry/react-native';
+
+const FAILED_REQUEST = 'failed-request';
+let reporting = false;
+
+/** "/invites/AB23CD45?x=1" gives "/invites/:id". */
+const routeOf = (path) =>
+  path.replace(/\?.*/, '').replace(/^(\/[^/]+)\/[^/]*[\dA-Z][^/]*/, '$1/:id');
+
+const withoutText = ({ type, mechanism, stacktrace }) => ({
+  type,
+  mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
+  stacktrace,
+});
+
+/**
+ * Rebuilds an event from the fields that are known to be safe. An error's message is left out, as
+ * it can quote a name, an amount or a GSTIN: its type and stack say where to look.
+ */
+function safeEvent({ event_id, timestamp, platform, level, release, sdk, exception, breadcrumbs }) {
+  const values = exception?.values?.map(withoutText);
+  if (!values) return null;
+  return { event_id, timestamp, platform, level, release, sdk, exception: { values }, breadcrumbs };
+}
+
+export function startCrashReports({ dsn, release }) {
+  if (!dsn) return;
+  Sentry.init({
+    dsn,
+    release,
+    // The native SDKs send events of their own, which `beforeSend` never sees.
+    enableNative: false,
+    enableAutoSessionTracking: false,
+    sendClientReports: false,
+    beforeBreadcrumb: (breadcrumb) => (breadcrumb.category === FAILED_REQUEST ? breadcrumb : null),
+    beforeSend: safeEvent,
+  });
+  reporting = true;
+}
+
+export function reportCrash(error) {
+  if (reporting) Sentry.captureException(error);
+}
+
+export function noteFailedRequest({ method, path, status }) {
+  if (!reporting) return;
+  const message = `${method} ${routeOf(path)} ${status ?? 'no reply'}`;
+  Sentry.addBreadcrumb({ category: FAILED_REQUEST, level: 'warning', message });
+}

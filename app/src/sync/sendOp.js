@@ -1,0 +1,56 @@
+import { outcomeOf } from '@wholesale/rules';
+import { UnknownOutcome } from '../services/transport.js';
+import { CUSTOMER_REFUSED, lostRightToBill } from './pendingOp.js';
+
+const PATHS = {
+  customer: '/parties',
+  bill: '/invoices',
+  ask_owner: '/waiting-bills',
+  discard: '/discarded-bills',
+};
+
+// Neither says anything about the bill itself.
+const PASSING_REFUSALS = ['not_signed_in', 'too_many_requests'];
+
+const isHandOver = ({ kind }) => kind === 'ask_owner' || kind === 'discard';
+
+function bodyOf(op, refusedCustomer) {
+  if (!isHandOver(op)) return op.payload;
+  return { ...op.payload, madeAt: op.createdAt, newCustomer: refusedCustomer?.payload };
+}
+
+function landing(op, reply) {
+  if (reply?.id !== op.id) throw new UnknownOutcome();
+  if (op.kind === 'customer') return { changes: { landed: { status: 'saved' } } };
+  const invoice = op.kind === 'bill' ? reply : reply.invoice;
+  const status = invoice ? 'issued' : reply.status;
+  return { changes: { landed: { status, version: invoice?.version } }, invoice };
+}
+
+/**
+ * Tries one operation. Gives the `changes` that record a definite answer, with the `invoice` if
+ * there is one, and throws on anything else. `refusedCustomer` is the bill's new customer, if their
+ * own operation was refused.
+ */
+export async function sendOp(request, op, refusedCustomer) {
+  // What a removed member made goes to the owner, since the goods may have left the shop.
+  const toOwner = { changes: { kind: 'ask_owner' } };
+
+  if (op.kind === 'bill' && refusedCustomer) {
+    const { refusal, payload } = refusedCustomer;
+    if (lostRightToBill(refusal)) return toOwner;
+    const message = `The new customer ${payload.name} was refused: ${refusal.message}`;
+    return { changes: { refusal: { code: CUSTOMER_REFUSED, message } } };
+  }
+
+  const { businessId } = op;
+  const body = bodyOf(op, refusedCustomer);
+  const { value, refusal } = await outcomeOf(
+    request({ method: 'POST', path: PATHS[op.kind], body, businessId }),
+  );
+  if (!refusal) return landing(op, value);
+  if (PASSING_REFUSALS.includes(refusal.code)) throw refusal;
+  if (op.kind === 'bill' && lostRightToBill(refusal)) return toOwner;
+  const { code, message, details } = refusal;
+  return { changes: { refusal: { code, message, details } } };
+}
