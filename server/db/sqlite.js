@@ -3,6 +3,10 @@ import { dirname } from 'node:path';
 import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
 
+const MAX_KEPT_STATEMENTS = 300;
+// Longer ones list many values, and seldom come again.
+const MAX_KEPT_SQL_LENGTH = 3000;
+
 class LockingDriver extends SqliteDriver {
   // A deferred write can fail half way when it meets another process's lock.
   async beginTransaction(connection, { accessMode }) {
@@ -17,6 +21,20 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   }
 }
 
+/** Kysely prepares every statement afresh, which costs as much as running it. */
+class StatementKeepingDatabase extends Database {
+  #statements = new Map();
+
+  prepare(text) {
+    if (text.length > MAX_KEPT_SQL_LENGTH) return super.prepare(text);
+    if (!this.#statements.has(text)) {
+      if (this.#statements.size === MAX_KEPT_STATEMENTS) this.#statements.clear();
+      this.#statements.set(text, super.prepare(text));
+    }
+    return this.#statements.get(text);
+  }
+}
+
 /** SQLite gives its journal files the mode of the database file. */
 export function createPrivateFile(path, flags) {
   mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
@@ -25,7 +43,7 @@ export function createPrivateFile(path, flags) {
 
 export function sqliteDialect(path) {
   if (path !== ':memory:') createPrivateFile(path, 'a');
-  const database = new Database(path);
+  const database = new StatementKeepingDatabase(path);
   database.pragma('journal_mode = WAL');
   // A WAL file reopens as NORMAL, which can lose an acknowledged bill in a power cut.
   database.pragma('synchronous = FULL');
