@@ -14,9 +14,10 @@ export const changesQuery = (filters) =>
  *
  * `visible` narrows the whole list, and `isVisible` says the same of one changed row.
  */
-export function changeList(table) {
+export function changeList(table, versionColumn = 'version') {
+  const changedAt = `${table}.${versionColumn}`;
   const byName = pager({ [`${table}.name`]: 'text', [`${table}.id`]: 'text' });
-  const byChange = pager({ [`${table}.version`]: 'whole', [`${table}.id`]: 'text' });
+  const byChange = pager({ [changedAt]: 'whole', [`${table}.id`]: 'text' });
 
   return async (scope, page, { rows, visible = rows, isVisible = () => true, present }) => {
     const business = await readBusinessRow(scope);
@@ -27,7 +28,7 @@ export function changeList(table) {
     }
     const found = await (since === null
       ? byName(visible, page)
-      : byChange(rows.where(`${table}.version`, '>', since), page));
+      : byChange(rows.where(changedAt, '>', since), page));
     const version = found.carried ?? business.version;
     return {
       items: found.rows.filter(isVisible).map(present),

@@ -22,6 +22,8 @@ const CODES = [
   { field: 'barcode', label: 'barcode', keyOf: barcodeKey },
 ];
 
+const changedForAll = ({ version }) => ({ version, listingVersion: version });
+
 async function requireUniqueCodes(scope, id, fields) {
   for (const { field, label, keyOf } of CODES.filter((code) => fields[code.field])) {
     const holder = await scope
@@ -56,7 +58,7 @@ async function checkedColumns(scope, id, fields) {
     mrpPaise: ifGiven(mrp, toPaise),
     wholesalePricePaise: ifGiven(wholesalePrice, toPaise),
     active: ifGiven(fields.active, Number),
-    version: scope.version,
+    ...changedForAll(scope),
     updatedAt: scope.now,
   };
 }
@@ -104,7 +106,7 @@ export async function deleteProduct(scope, id) {
   }
   const freed = { categoryId: null, skuKey: null, barcodeKey: null };
   await scope
-    .update('products', { ...freed, deleted: 1, active: 0, version: scope.version })
+    .update('products', { ...freed, deleted: 1, active: 0, ...changedForAll(scope) })
     .where('id', '=', id)
     .execute();
   return product;

@@ -3,6 +3,8 @@ import { changeList } from '../db/changes.js';
 import { firstOr404, ifGiven, isoTime } from '../db/rows.js';
 
 const readChanges = changeList('products');
+// Every sale changes stock. Sending that to each retailer's poll would swamp a busy shop's backend.
+const readListingChanges = changeList('products', 'listingVersion');
 
 const forRetailer = (row) => ({
   id: row.id,
@@ -37,7 +39,8 @@ function viewFor(scope) {
   return { rows, visible: rows.where(flag, '=', shown), isVisible, present };
 }
 
-export const listProducts = (scope, page) => readChanges(scope, page, viewFor(scope));
+export const listProducts = (scope, page) =>
+  (scope.can('viewBusiness') ? readChanges : readListingChanges)(scope, page, viewFor(scope));
 
 export async function readProduct(scope, id) {
   const { visible, present } = viewFor(scope);

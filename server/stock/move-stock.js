@@ -1,4 +1,18 @@
+import { availability } from '@wholesale/rules';
 import { sql } from 'kysely';
+
+/** A retailer sees no stock figure, so their polls bring a product only when its badge changes. */
+async function relistChangedBadges(scope, moved, changes) {
+  const badgeChanged = ({ id, stockMilli, reorderLevel }) =>
+    availability(stockMilli, reorderLevel) !==
+    availability(stockMilli - changes.get(id), reorderLevel);
+  const ids = moved.filter(badgeChanged).map((product) => product.id);
+  if (ids.length === 0) return;
+  await scope
+    .update('products', { listingVersion: scope.version })
+    .where('id', 'in', ids)
+    .execute();
+}
 
 /**
  * The one place where stock changes, together with the movements that explain it. `changes` maps a
@@ -6,14 +20,16 @@ import { sql } from 'kysely';
  */
 export async function moveStock(scope, changes, cause) {
   const cases = [...changes].map(([id, milli]) => sql`when ${id} then cast(${milli} as bigint)`);
-  await scope
+  const moved = await scope
     .update('products', {
       stockMilli: sql`stock_milli + case id ${sql.join(cases, sql` `)} end`,
       version: scope.version,
       updatedAt: scope.now,
     })
     .where('id', 'in', [...changes.keys()])
+    .returning(['id', 'stockMilli', 'reorderLevel'])
     .execute();
+  await relistChangedBadges(scope, moved, changes);
 
   const common = {
     serial: scope.version,
