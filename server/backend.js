@@ -1,24 +1,55 @@
+import { existsSync } from 'node:fs';
 import { invalidInput } from '@wholesale/rules';
 import { purge } from './account/purge.js';
 import { HOUR_MS } from './auth/attempts.js';
 import { codeDelivery } from './auth/delivery.js';
-import { migrate, openDatabase } from './db/open.js';
+import { migrate, openDatabase, sqlitePath } from './db/open.js';
+import { anyRow } from './db/rows.js';
 import { buildApp } from './http/app.js';
+
+const STOP_GRACE_MS = 8000;
 
 const blame = (settingNames) => (error) => {
   throw invalidInput(`${settingNames}: ${error.message || error.code}`);
 };
 
-export async function openMigrated(databaseUrl) {
+async function openWith(prepare, databaseUrl) {
   let db;
   try {
     db = openDatabase(databaseUrl);
-    await migrate(db);
+    await prepare(db);
   } catch (error) {
     await db?.destroy();
     blame('DATABASE_URL')(error);
   }
   return db;
+}
+
+export const openMigrated = (databaseUrl) => openWith(migrate, databaseUrl);
+
+/**
+ * Neither creates nor migrates: a mistyped address must not pass as an empty, healthy database,
+ * and a backup before an upgrade must not carry that upgrade out.
+ */
+export async function openExisting(databaseUrl) {
+  const path = sqlitePath(databaseUrl);
+  if (path && !existsSync(path)) throw invalidInput(`DATABASE_URL: no database is at ${path}.`);
+  return openWith((db) => anyRow(db.selectFrom('businesses')), databaseUrl);
+}
+
+/**
+ * Node closes only the connections that are idle at that moment, and would wait for the others'
+ * keep-alive to run out. The grace ends before the ten seconds after which containers are killed.
+ */
+async function drain(app) {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS);
+  try {
+    await app.close();
+  } finally {
+    clearInterval(sweep);
+    clearTimeout(deadline);
+  }
 }
 
 /** Migrates, purges and listens. `stop()` finishes the requests in hand, then closes the database. */
@@ -44,5 +75,5 @@ export async function startBackend(settings, options = {}) {
       await app.close();
       blame('HOST and PORT')(error);
     });
-  return { app, db, url, stop: () => app.close() };
+  return { app, db, url, stop: () => drain(app) };
 }

@@ -1,8 +1,7 @@
 #!/usr/bin/env node
-import { existsSync } from 'node:fs';
-import { invalidInput, readDecimal, Refusal } from '@wholesale/rules';
+import { formatFinancialYear, invalidInput, readDecimal, Refusal } from '@wholesale/rules';
 import { program } from 'commander';
-import { openMigrated, startBackend } from './backend.js';
+import { openExisting, startBackend } from './backend.js';
 import { sqlitePath } from './db/open.js';
 import { backUp } from './maintenance/backup.js';
 import { checkDatabase } from './maintenance/check.js';
@@ -22,17 +21,14 @@ Settings, from the environment:
 async function serve() {
   const settings = readSettings(process.env);
   requireFitForProduction(settings);
-  const { stop } = await startBackend(settings, { logStream: process.stdout });
+  const starting = startBackend(settings, { logStream: process.stdout });
+  const stop = async () => (await starting).stop();
   for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, stop);
+  await starting;
 }
 
-/** A mistyped path must not pass as an empty, healthy database. */
 async function withExistingDatabase(work) {
-  const url = readDatabaseUrl(process.env);
-  const path = sqlitePath(url);
-  if (path && !existsSync(path))
-    throw invalidInput(`DATABASE_URL: there is no database at ${path}.`);
-  const db = await openMigrated(url);
+  const db = await openExisting(readDatabaseUrl(process.env));
   try {
     return await work(db);
   } finally {
@@ -59,11 +55,14 @@ async function backup(file) {
   console.log(`Backed up to ${file}.`);
 }
 
-async function raiseNumber(businessId, next, options) {
+function readYear(typed) {
+  const year = 2000 + Number(typed.slice(0, 2));
+  if (formatFinancialYear(year) !== typed) throw invalidInput('--year must look like 26-27.');
+  return year;
+}
+
+async function raiseNumber(businessId, next, { year }) {
   const nextNo = readDecimal(next, 0, 'NEXT');
-  const [, startYear] = /^(\d\d)-\d\d$/.exec(options.year) ?? [];
-  if (options.year && !startYear) throw invalidInput('--year must look like 26-27.');
-  const year = startYear && 2000 + Number(startYear);
   const number = await withExistingDatabase((db) =>
     resumeAfterRestore({ db, clock: Date.now }, { businessId, nextNo, year }),
   );
@@ -80,11 +79,11 @@ program
 program
   .command('raise-number <BUSINESS_ID> <NEXT>')
   .description('after a restore, skip the invoice numbers already printed')
-  .option('--year <YY-YY>', 'the financial year, if not the current one')
+  .option('--year <YY-YY>', 'the financial year, if not the current one', readYear)
   .action(raiseNumber);
 
 await program.parseAsync().catch((error) => {
-  // A refusal or a system call's failure is the operator's to mend, and needs no stack trace.
-  if (!(error instanceof Refusal) && !error.syscall) throw error;
+  // A refusal, a full disk or a missing folder is the operator's to mend, and needs no stack trace.
+  if (!(error instanceof Refusal) && !error.syscall && error.name !== 'SqliteError') throw error;
   program.error(error.message);
 });

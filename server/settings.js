@@ -1,15 +1,22 @@
 import { readFileSync } from 'node:fs';
-import { isIP } from 'node:net';
+import { isIPv4 } from 'node:net';
 import { createSecureContext } from 'node:tls';
 import { field, invalidInput } from '@wholesale/rules';
+import { z } from 'zod';
 
 const DEFAULT_DATABASE_URL = 'sqlite:data/wholesale-billing.sqlite';
+
+// A range of /0 would trust everyone.
+const proxyAddress = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
+  .refine((address) => !address.endsWith('/0'));
 
 const wrongSetting = (name, problem) => invalidInput(`${name} ${problem}.`);
 
 const valueOf = (env, name) => env[name]?.trim() || undefined;
 
-const isLoopback = (host) => /^(localhost|127(\.\d+){3}|::1|\[::1\])$/i.test(host);
+const isLoopback = (host) =>
+  /^(localhost|::1|\[::1\])$/i.test(host) || (isIPv4(host) && host.startsWith('127.'));
 
 function wholeSetting(env, name, { min, max, fallback }) {
   const { data, error } = field
@@ -51,7 +58,7 @@ function readTrustProxy(env) {
   const hops = Number({ false: 0, true: 1 }[value] ?? value);
   if (Number.isInteger(hops) && hops >= 0) return hops > 0 && ((address, hop) => hop < hops);
   const addresses = value.split(',').map((address) => address.trim());
-  if (addresses.every((address) => isIP(address.replace(/\/\d+$/, '')))) return addresses;
+  if (proxyAddress.array().safeParse(addresses).success) return addresses;
   throw wrongSetting(
     'TRUST_PROXY',
     "must be true, the number of proxies, or the proxies' addresses",
@@ -61,7 +68,7 @@ function readTrustProxy(env) {
 function readSmtp(env) {
   const url = valueOf(env, 'SMTP_URL');
   if (!url) return undefined;
-  if (!/^smtps?:\/\//.test(url) || !URL.canParse(url)) {
+  if (!/^smtps?:\/\/[^/?]/.test(url) || !URL.canParse(url)) {
     throw wrongSetting('SMTP_URL', 'must look like smtps://user:password@host:465');
   }
   const from = valueOf(env, 'MAIL_FROM');
@@ -72,11 +79,18 @@ function readSmtp(env) {
 function readSms(env) {
   const url = valueOf(env, 'SMS_WEBHOOK_URL');
   if (!url) return undefined;
-  const { protocol, hostname } = URL.canParse(url) ? new URL(url) : {};
+  const { protocol, hostname, username, password } = URL.canParse(url) ? new URL(url) : {};
   if (protocol !== 'https:' && !(protocol === 'http:' && isLoopback(hostname))) {
     throw wrongSetting('SMS_WEBHOOK_URL', 'must be an https:// address, or http:// on loopback');
   }
-  return { url, token: valueOf(env, 'SMS_WEBHOOK_TOKEN') };
+  if (username || password) {
+    throw wrongSetting('SMS_WEBHOOK_URL', 'cannot hold a password: use SMS_WEBHOOK_TOKEN');
+  }
+  const token = valueOf(env, 'SMS_WEBHOOK_TOKEN');
+  if (token && /[^ -~]/.test(token)) {
+    throw wrongSetting('SMS_WEBHOOK_TOKEN', 'must be one line of ASCII, as it is sent in a header');
+  }
+  return { url, token };
 }
 
 export const readSettings = (env) => ({

@@ -28,7 +28,7 @@ async function numberGaps(db, businessId, jumps) {
   return faults;
 }
 
-const AUDITS = [
+const SUM_AUDITS = [
   {
     find: (businessId) => sql`
       select i.number from invoices i
@@ -60,17 +60,51 @@ const AUDITS = [
   },
 ];
 
+/** `postings` holds what each live invoice should have posted, against what it did post. */
+const unsettledInvoices = (businessId, postings) => sql`
+  select distinct coalesce(i.number, unsettled.ref_id) as invoice from (
+    select ref_id from (${postings}) postings group by ref_id, subject_id having sum(amount) <> 0
+  ) unsettled
+  left join invoices i on i.business_id = ${businessId} and i.id = unsettled.ref_id`;
+
+const POSTING_AUDITS = [
+  {
+    find: (businessId) =>
+      unsettledInvoices(
+        businessId,
+        sql`select i.id as ref_id, l.product_id as subject_id, l.qty_milli as amount from invoices i
+            join invoice_lines l on l.business_id = i.business_id and l.invoice_serial = i.serial
+            where i.business_id = ${businessId} and i.status = 'active'
+            union all select ref_id, product_id, qty_milli from stock_movements
+            where business_id = ${businessId} and type in ('sale', 'cancel_sale')`,
+      ),
+    describe: ({ invoice }) => `invoice ${invoice}: its stock movements do not match it`,
+  },
+  {
+    find: (businessId) =>
+      unsettledInvoices(
+        businessId,
+        sql`select id as ref_id, party_id as subject_id, -total_paise as amount from invoices
+            where business_id = ${businessId} and status = 'active' and party_id is not null
+            union all select ref_id, party_id, amount_paise from ledger_entries
+            where business_id = ${businessId} and kind in ('invoice', 'invoice_cancelled')`,
+      ),
+    describe: ({ invoice }) => `invoice ${invoice}: its ledger entries do not match it`,
+  },
+];
+
 const describeJump = ({ year, fromNo, toNo, cause, at }) =>
   `${formatFinancialYear(year)}: jumped from ${fromNo} to ${toNo} on ${indianDate(at)} (${cause})`;
 
-async function auditBusiness(db, { id, name }) {
+async function auditBusiness(db, { id, name, closedAt }) {
   const jumps = await db
     .selectFrom('numberJumps')
     .selectAll()
     .where('businessId', '=', id)
     .execute();
   const faults = await numberGaps(db, id, jumps);
-  for (const { find, describe } of AUDITS) {
+  // A closed business keeps only its invoices.
+  for (const { find, describe } of closedAt ? SUM_AUDITS : [...SUM_AUDITS, ...POSTING_AUDITS]) {
     for (const row of await rowsOf(db, find(id))) faults.push(describe(row));
   }
   return { id, name, jumps: jumps.map(describeJump), faults };
@@ -83,7 +117,11 @@ export const checkDatabase = (db) =>
     .setAccessMode('read only')
     .setIsolationLevel('repeatable read')
     .execute(async (snapshot) => {
-      const businesses = await snapshot.selectFrom('businesses').select(['id', 'name']).execute();
+      const businesses = await snapshot
+        .selectFrom('businesses')
+        .selectAll()
+        .orderBy('createdAt')
+        .execute();
       const audits = [];
       for (const business of businesses) audits.push(await auditBusiness(snapshot, business));
       return audits;

@@ -3,9 +3,6 @@ import { anyRow } from '../db/rows.js';
 import { writeBusiness } from '../db/scope.js';
 import { raiseNextNumber } from '../invoices/numbering.js';
 
-// Far more writes than a business makes between two backups.
-const VERSION_LEAP = 1_000_000_000;
-
 /**
  * After a restore from backup, skips the numbers that were printed after the backup was taken, and
  * makes every phone reload its lists. Gives the next invoice number.
@@ -17,7 +14,9 @@ export async function resumeAfterRestore({ db, clock }, { businessId, nextNo, ye
   return writeBusiness({ db, clock, businessId }, async (scope) => {
     const inYear = year ?? financialYear(scope.today);
     await raiseNextNumber(scope, { year: inYear, to: nextNo, cause: 'restore from backup' });
-    const version = scope.version + VERSION_LEAP;
+    // No business makes a write every millisecond, so this is past every version that a phone holds,
+    // even one from an earlier restore of the same backup.
+    const version = Math.max(scope.version, scope.now);
     await scope.db
       .updateTable('businesses')
       .set({ version, restoredVersion: version })
