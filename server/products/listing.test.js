@@ -1,8 +1,8 @@
 import { test } from 'node:test';
 import { billOf, openStockedShop } from '../testing/shop.js';
-import { assertHas, useBackend } from '../testing/suite.js';
+import { assertHas, backendForFile } from '../testing/suite.js';
 
-const backend = await useBackend();
+const backend = await backendForFile();
 
 test("a retailer's poll brings a product when its badge or price changes, not at every sale", async () => {
   const { owner, product, admit } = await openStockedShop(backend, {

@@ -2,13 +2,15 @@ import { ensureUser, startSession } from '../auth/sessions.js';
 import { startBackend } from '../backend.js';
 import { readSettings } from '../settings.js';
 import { apiClient } from './client.js';
+import { emptyDatabaseUrl } from './database.js';
 
 /**
- * The real backend on a loopback port, on an in-memory database unless `env` names another. Codes
+ * The real backend on a loopback port, on an empty database unless `env` names another. Codes
  * go to `codes`, by contact, and `setTime` stops its clock at an ISO timestamp.
  */
 export async function startTestBackend({ env, ...options } = {}) {
-  const defaults = { DATABASE_URL: 'sqlite::memory:', PORT: '0', RATE_LIMIT_PER_MINUTE: '1000000' };
+  const DATABASE_URL = env?.DATABASE_URL ?? (await emptyDatabaseUrl());
+  const defaults = { DATABASE_URL, PORT: '0', RATE_LIMIT_PER_MINUTE: '1000000' };
   const codes = new Map();
   const keepCode = async ({ to, code }) => void codes.set(to, code);
   let stoppedAt = null;

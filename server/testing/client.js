@@ -1,8 +1,8 @@
 /**
  * Calls a backend over HTTP. `send` gives `{ status, headers, body }` whatever the outcome, while
- * `get`, `post`, `patch` and `delete` give the body and throw on anything but success.
+ * `get`, `post`, `patch` and `delete` give the body and otherwise throw, with the `reply`.
  */
-export function apiClient(url, { token, businessId } = {}) {
+export function apiClient(url, { token, businessId, headers: extraHeaders } = {}) {
   async function send(method, path, body) {
     const response = await fetch(url + path, {
       method,
@@ -10,6 +10,7 @@ export function apiClient(url, { token, businessId } = {}) {
         ...(body !== undefined && { 'content-type': 'application/json' }),
         ...(token && { authorization: `Bearer ${token}` }),
         ...(businessId && { 'x-business-id': businessId }),
+        ...extraHeaders,
       },
       body: JSON.stringify(body),
     });
@@ -21,7 +22,8 @@ export function apiClient(url, { token, businessId } = {}) {
   const expectSuccess = (method) => async (path, body) => {
     const reply = await send(method, path, body);
     if (reply.status < 300) return reply.body;
-    throw new Error(`${method} ${path} answered ${reply.status}: ${JSON.stringify(reply.body)}`);
+    const failure = `${method} ${path} answered ${reply.status}: ${JSON.stringify(reply.body)}`;
+    throw Object.assign(new Error(failure), { reply });
   };
   const get = expectSuccess('GET');
 

@@ -18,10 +18,11 @@ const PRODUCT = {
   openingStock: 10,
 };
 const CUSTOMER = { kind: 'customer', name: 'Ganesh Kirana', stateCode: '27' };
+const SUPPLIER = { kind: 'supplier', name: 'Deccan Mills', stateCode: '27' };
 
 /** A new business in state 27, with builders whose defaults let a test state only what differs. */
-export async function openShop(backend, fields) {
-  const owner = await backend.signIn(freshContact('owner'));
+export async function openShop(backend, { ownerContact = freshContact('owner'), ...fields } = {}) {
+  const owner = await backend.signIn(ownerContact);
   const business = await owner.post('/businesses', { ...BUSINESS, ...fields });
 
   /** A signed-in client, with its `member` row still pending. */
@@ -44,6 +45,9 @@ export async function openShop(backend, fields) {
     admit,
     addProduct: (product) => owner.post('/products', { ...PRODUCT, ...product }),
     addCustomer: (customer) => owner.post('/parties', { ...CUSTOMER, ...customer }),
+    addSupplier: (supplier) => owner.post('/parties', { ...SUPPLIER, ...supplier }),
+    stockOf: async (product) => (await owner.get(`/products/${product.id}`)).stock,
+    balanceOf: async (party) => (await owner.get(`/parties/${party.id}`)).balance,
   };
 }
 
@@ -52,3 +56,13 @@ export const billOf = (product, qty, fields) => ({
   lines: [{ productId: product.id, qty }],
   ...fields,
 });
+
+/** A shop with the default product and customer, each with the fields given for it. */
+export async function openStockedShop(backend, { business, product, customer } = {}) {
+  const shop = await openShop(backend, business);
+  return {
+    ...shop,
+    product: await shop.addProduct(product),
+    customer: await shop.addCustomer(customer),
+  };
+}
