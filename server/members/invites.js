@@ -63,13 +63,15 @@ export async function joinBusiness(context, { code, name }) {
     if (existing?.status === 'active') {
       throw new Refusal('already_member', 'You already belong to this business.');
     }
-    const claimed = await scope
-      .update('invites', { usedBy: user.id })
+    const { usedBy } = await scope
+      .select('invites')
+      .select('usedBy')
       .where('code', '=', code)
-      .where((eb) => eb.or([eb('usedBy', 'is', null), eb('usedBy', '=', user.id)]))
-      .returning('code')
-      .executeTakeFirst();
-    if (!claimed) throw unusable();
+      .executeTakeFirstOrThrow(unusable);
+    // A repeat changes nothing, or an old code could undo the role that the owner is approving.
+    if (usedBy === user.id && existing?.status === 'pending') return readMember(scope, existing.id);
+    if (usedBy) throw unusable();
+    await scope.update('invites', { usedBy: user.id }).where('code', '=', code).execute();
 
     const id = existing?.id ?? randomUUID();
     const request = { name, role, status: 'pending', joinedAt: scope.now, version: scope.version };

@@ -1,7 +1,7 @@
 import { isEmail, Refusal } from '@wholesale/rules';
 import { deletionDueAt, linkedPartyId } from '../account/account.js';
 import { pager } from '../db/pages.js';
-import { anyRow, firstOr404, isoTime } from '../db/rows.js';
+import { firstOr404, isoTime } from '../db/rows.js';
 import { createParty, readCustomer, touchParty } from '../parties/parties.js';
 
 const inJoiningOrder = pager({ joinedAt: 'whole', 'members.id': 'text' });
@@ -30,14 +30,17 @@ const present = (row) => ({
 
 export const readMember = async (scope, id) => present(await findRow(scope, id));
 
-const isLinked = (scope, partyId) =>
-  anyRow(
-    scope
-      .select('members')
-      .where('partyId', '=', partyId)
-      .where('role', '=', 'retailer')
-      .where('status', '=', 'active'),
-  );
+/** The id of the retailer who orders as this customer, if there is one. */
+export async function linkedMemberId(scope, partyId) {
+  const member = await scope
+    .select('members')
+    .select('id')
+    .where('partyId', '=', partyId)
+    .where('role', '=', 'retailer')
+    .where('status', '=', 'active')
+    .executeTakeFirst();
+  return member?.id;
+}
 
 /** The unlinked customer that this member was before, or that has their verified phone. */
 async function matchingCustomerId(scope, { partyId, contact }) {
@@ -46,9 +49,9 @@ async function matchingCustomerId(scope, { partyId, contact }) {
     .select('id')
     .where('kind', '=', 'customer')
     .where('phone', '=', contact)
-    .executeTakeFirst();
-  for (const id of [partyId, byPhone?.id]) {
-    if (id && !(await isLinked(scope, id))) return id;
+    .execute();
+  for (const id of [partyId, ...byPhone.map((party) => party.id)]) {
+    if (id && !(await linkedMemberId(scope, id))) return id;
   }
   return null;
 }
@@ -72,7 +75,7 @@ async function customerFor(scope, { name, contact }, partyId) {
     return (await createParty(scope, { kind: 'customer', name, phone, stateCode })).id;
   }
   const customer = await readCustomer(scope, partyId);
-  if (await isLinked(scope, partyId)) {
+  if (await linkedMemberId(scope, partyId)) {
     throw new Refusal('conflict', `${customer.name} is already linked to another retailer.`);
   }
   return partyId;
