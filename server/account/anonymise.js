@@ -1,6 +1,7 @@
 import { fromPaise, isEmail, needsBuyerDetails } from '@wholesale/rules';
 import { ifGiven } from '../db/rows.js';
-import { nameColumns } from '../parties/parties.js';
+import { linkedMemberId } from '../members/members.js';
+import { nameColumns, touchParty } from '../parties/parties.js';
 
 const ANONYMOUS_BUYER = 'Deleted customer';
 
@@ -26,6 +27,16 @@ const USER_COLUMNS = [
   ['waitingBills', 'madeBy'],
 ];
 
+const TEXTS_OF_A_PARTY = [
+  ['invoices', 'buyerName'],
+  ['invoices', 'buyerAddress'],
+  ['invoices', 'cancelReason'],
+  ['orders', 'note', 'retailerPartyId'],
+  ['orders', 'rejectReason', 'retailerPartyId'],
+  ['payments', 'ref'],
+  ['ledgerEntries', 'label'],
+];
+
 /** Takes a contact out of free text, however its digits were spaced. */
 function contactRemover(contact) {
   const pattern = isEmail(contact)
@@ -45,52 +56,41 @@ async function removeFromColumn(scope, [table, column], withoutContact, narrow =
   }
 }
 
-async function anonymiseInvoices(scope, partyId, withoutContact) {
+async function removeBuyerNames(scope, partyId) {
   const invoices = await scope
     .select('invoices')
-    .select(['id', 'buyerName', 'buyerAddress', 'buyerGstin', 'taxablePaise'])
+    .select(['id', 'buyerGstin', 'taxablePaise'])
     .where('partyId', '=', partyId)
     .execute();
-  for (const { id, buyerName, buyerAddress, buyerGstin, taxablePaise } of invoices) {
-    const named = needsBuyerDetails({
-      buyer: { gstin: buyerGstin },
-      taxable: fromPaise(taxablePaise),
-    });
+  for (const { id, buyerGstin: gstin, taxablePaise } of invoices) {
+    if (needsBuyerDetails({ buyer: { gstin }, taxable: fromPaise(taxablePaise) })) continue;
     await scope
-      .update('invoices', {
-        buyerName: (named && withoutContact(buyerName)) || ANONYMOUS_BUYER,
-        buyerAddress: named ? withoutContact(buyerAddress) : null,
-      })
+      .update('invoices', { buyerName: ANONYMOUS_BUYER, buyerAddress: null })
       .where('id', '=', id)
       .execute();
   }
 }
 
-/** The party stays, as the wholesaler's own record of what is owed. */
+/**
+ * The party stays, as the wholesaler's own record of what is owed. Names go only if it is the
+ * member's own: one that merely has their phone, or is now another retailer's, loses the contact.
+ */
 async function anonymiseParty(scope, party, member, contact) {
   const withoutContact = contactRemover(contact);
-  const name = party.name === member.name ? '' : withoutContact(party.name);
-  await scope
-    .update('parties', {
-      ...nameColumns(name || ANONYMOUS_BUYER),
-      phone: party.phone === contact ? null : party.phone,
-      address: withoutContact(party.address) || null,
-      fingerprint: null,
-      version: scope.version,
-    })
-    .where('id', '=', party.id)
-    .execute();
-  await anonymiseInvoices(scope, party.id, withoutContact);
-
-  const ofParty = (column) => (rows) => rows.where(column, '=', party.id);
-  await removeFromColumn(scope, ['orders', 'note'], withoutContact, ofParty('retailerPartyId'));
-  const freeTexts = [
-    ['waitingBills', 'request'],
-    ['payments', 'ref'],
-    ['ledgerEntries', 'label'],
-  ];
-  for (const text of freeTexts)
-    await removeFromColumn(scope, text, withoutContact, ofParty('partyId'));
+  const linkedId = await linkedMemberId(scope, party.id);
+  const isOwn = party.id === member.partyId && (linkedId ?? member.id) === member.id;
+  const name = isOwn && party.name === member.name ? '' : withoutContact(party.name);
+  await touchParty(scope, party.id, {
+    ...nameColumns(name || ANONYMOUS_BUYER),
+    phone: party.phone === contact ? null : party.phone,
+    address: withoutContact(party.address) || null,
+    fingerprint: null,
+  });
+  if (isOwn) await removeBuyerNames(scope, party.id);
+  for (const [table, column, partyColumn = 'partyId'] of TEXTS_OF_A_PARTY) {
+    const ofParty = (rows) => rows.where(partyColumn, '=', party.id);
+    await removeFromColumn(scope, [table, column], withoutContact, ofParty);
+  }
 }
 
 async function unlinkUser(scope, userId) {
@@ -109,6 +109,10 @@ export async function removeMemberData(scope, member, contact) {
     .where((eb) => eb.or([eb('id', '=', member.partyId), eb('phone', '=', contact)]))
     .execute();
   for (const party of parties) await anonymiseParty(scope, party, member, contact);
+  // A waiting bill can carry a customer who was never stored.
+  for (const column of ['request', 'reason']) {
+    await removeFromColumn(scope, ['waitingBills', column], contactRemover(contact));
+  }
   await unlinkUser(scope, member.userId);
   await scope.remove('invites').where('usedBy', '=', member.userId).execute();
   await scope.remove('members').where('id', '=', member.id).execute();
@@ -119,7 +123,13 @@ export async function closeBusiness(scope, ownerContact) {
   for (const table of REMOVED_AT_CLOSING) await scope.remove(table).execute();
   const ownerDetails = { bankDetails: null, upiId: null, terms: null };
   await scope.update('invoices', { ...ownerDetails, createdBy: null, cancelledBy: null }).execute();
-  for (const column of ['sellerName', 'sellerAddress', 'buyerAddress', 'cancelReason']) {
+  for (const column of [
+    'sellerName',
+    'sellerAddress',
+    'buyerName',
+    'buyerAddress',
+    'cancelReason',
+  ]) {
     await removeFromColumn(scope, ['invoices', column], contactRemover(ownerContact));
   }
   await scope.db

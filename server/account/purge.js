@@ -19,11 +19,12 @@ async function purgeUser({ db, clock }, { id, contact }) {
   await db.deleteFrom('users').where('id', '=', id).execute();
 }
 
-/** Carries out the deletion requests that are due, and drops expired sign-in records. */
+/** Carries out the deletion requests that are due, and drops expired codes and sessions. */
 export async function purge({ db, clock }) {
   const now = clock();
-  await db.deleteFrom('signInCodes').where('expiresAt', '<=', now).execute();
-  await db.deleteFrom('attempts').where('expiresAt', '<=', now).execute();
+  for (const table of ['signInCodes', 'attempts', 'invites']) {
+    await db.deleteFrom(table).where('expiresAt', '<=', now).execute();
+  }
   await db
     .deleteFrom('sessions')
     .where('lastUsedAt', '<=', now - SESSION_IDLE_MS)
