@@ -31,15 +31,6 @@ async function lowStock(scope, business) {
   return count > 0 && { count, stamp: count, message };
 }
 
-const lastOrderOf = (scope, status) => {
-  const ofStatus = scope.select('orders').where('status', '=', status);
-  return scope.select('orders').where(
-    'number',
-    '=',
-    ofStatus.select((eb) => eb.fn.max('number').as('last')),
-  );
-};
-
 const ALERTS = [
   {
     kind: 'newOrder',
@@ -53,7 +44,7 @@ const ALERTS = [
   {
     kind: 'orderCancelled',
     permission: 'fulfilOrder',
-    read: (scope) => news(lastOrderOf(scope, 'cancelled'), orderStatus),
+    read: (scope) => news(scope.select('orders').where('status', '=', 'cancelled'), orderStatus),
   },
   {
     kind: 'orderStatus',
