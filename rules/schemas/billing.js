@@ -56,8 +56,11 @@ export const waitingBillSchema = field.settledBy(
     newCustomer: field.optional(newPartySchema),
     madeAt: z.iso.datetime('madeAt must be an ISO timestamp in UTC.').optional(),
   }),
-  ({ lines, orderId }) => {
+  ({ lines, orderId, partyId, newCustomer }) => {
     if (Boolean(lines) === Boolean(orderId)) throw invalidInput('Give either lines or an order.');
+    if (newCustomer && !partyId) {
+      throw invalidInput("Give the new customer's id as partyId.", 'partyId');
+    }
   },
 );
 

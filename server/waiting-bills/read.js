@@ -4,7 +4,7 @@ import { anyRow, firstOr404, isoTime } from '../db/rows.js';
 import { sameBusiness } from '../db/scope.js';
 import { loadSale } from '../invoices/issue.js';
 
-const newestFirst = pager({ 'waitingBills.serial': 'whole' }, { descending: true });
+const newestFirst = pager({ 'waitingBills.serial': 'whole' }, { descending: true, maxSize: 1000 });
 
 function waitingRows(scope) {
   const rows = scope
@@ -57,18 +57,19 @@ export async function unsavedCustomer(scope, { partyId, newCustomer }) {
   return { ...newCustomer, id: partyId, kind: 'customer', creditLimit: null, openingBalance: null };
 }
 
-async function review(scope, bill) {
+async function review(scope, { request: bill, status }) {
   const unsaved = await unsavedCustomer(scope, bill);
   const sale = await loadSale(scope, unsaved ? { ...bill, partyId: null } : bill);
   if (unsaved) sale.party = unsaved;
   const draft = draftInvoice(sale);
-  return { draft, warnings: billWarnings(draft, sale) };
+  // Once issued, the bill is in the current figures, and would be counted against itself.
+  return { draft, warnings: status === 'issued' ? [] : billWarnings(draft, sale) };
 }
 
 /** With its `draft` and `warnings` on current figures, or the `problem` that prevents a draft. */
 export async function readWaitingBill(scope, id) {
   const row = await findWaitingRow(scope, id);
-  const { value, refusal } = await outcomeOf(review(scope, row.request));
+  const { value, refusal } = await outcomeOf(review(scope, row));
   return {
     ...present(row),
     draft: null,
