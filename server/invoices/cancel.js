@@ -29,7 +29,8 @@ export async function cancelInvoice(scope, id, { reason, keepPayment }) {
     .executeTakeFirstOrThrow();
   await moveStock(scope, milliByProduct(invoice.lines), { type: 'cancel_sale', refId: id });
   if (invoice.partyId) {
-    await reverseEntry(scope, invoice.partyId, { kind: 'invoice', refId: id }, 'invoice_cancelled');
+    const charge = { kind: 'invoice', refId: id, date: invoice.date };
+    await reverseEntry(scope, invoice.partyId, charge, 'invoice_cancelled');
   }
   if (paymentId && !keptPayment) await reversePayment(scope, paymentId, 'refund');
   return readInvoice(scope, id);

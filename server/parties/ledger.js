@@ -24,11 +24,12 @@ export async function postEntry(scope, partyId, entry) {
 }
 
 /** Posts the opposite of a stored entry, so that today's prices and rates play no part. */
-export async function reverseEntry(scope, partyId, { kind, refId }, reversalKind) {
+export async function reverseEntry(scope, partyId, { kind, refId, date }, reversalKind) {
   const { amountPaise, label } = await scope
     .select('ledgerEntries')
     .select(['amountPaise', 'label'])
     .where('partyId', '=', partyId)
+    .where('date', '=', date)
     .where('kind', '=', kind)
     .where('refId', '=', refId)
     .executeTakeFirstOrThrow();

@@ -56,7 +56,8 @@ export async function reversePayment(scope, id, kind) {
   const payment = await readPayment(scope, id);
   if (!payment.reversed) {
     await scope.update('payments', { reversedAt: scope.now }).where('id', '=', id).execute();
-    await reverseEntry(scope, payment.partyId, { kind: 'payment', refId: id }, kind);
+    const entry = { kind: 'payment', refId: id, date: payment.date };
+    await reverseEntry(scope, payment.partyId, entry, kind);
   }
   return { ...payment, reversed: true };
 }

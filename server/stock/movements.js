@@ -106,7 +106,7 @@ export async function recordMovement(scope, request) {
 }
 
 export async function reversePurchase(scope, id) {
-  const { type, productId, qtyMilli, supplierId, reversedAt } = await findRow(scope, id);
+  const { type, productId, qtyMilli, supplierId, date, reversedAt } = await findRow(scope, id);
   if (type !== 'purchase' || qtyMilli < 0) {
     throw new Refusal('conflict', 'Only a purchase can be reversed. Mend others by an adjustment.');
   }
@@ -114,7 +114,12 @@ export async function reversePurchase(scope, id) {
     await scope.update('stockMovements', { reversedAt: scope.now }).where('id', '=', id).execute();
     const reversal = { id: randomUUID(), type, supplierId, refId: id };
     await moveStock(scope, new Map([[productId, -qtyMilli]]), reversal);
-    await reverseEntry(scope, supplierId, { kind: 'purchase', refId: id }, 'purchase_reversed');
+    await reverseEntry(
+      scope,
+      supplierId,
+      { kind: 'purchase', refId: id, date },
+      'purchase_reversed',
+    );
   }
   return readMovement(scope, id);
 }
