@@ -1,5 +1,5 @@
 // The inputs that schemas are built from. Each takes what people type and gives the API's form, so
-// parsing a parsed value changes nothing.
+// parsing a parsed value changes nothing. `meta` and `describe` feed the OpenAPI description.
 import { z } from 'zod';
 import { readDecimal } from '../decimal.js';
 import { readGstin } from '../gstin.js';
@@ -59,7 +59,7 @@ function withinLength(label, value, maxLength) {
 const oneLine = (typed) => typed.trim().replace(/\s+/g, ' ');
 
 export const text = (label, maxLength) =>
-  typedText(label, (typed) => withinLength(label, oneLine(typed), maxLength));
+  typedText(label, (typed) => withinLength(label, oneLine(typed), maxLength)).meta({ maxLength });
 
 export const paragraph = (label, maxLength, maxLines) =>
   typedText(label, (typed) => {
@@ -69,7 +69,7 @@ export const paragraph = (label, maxLength, maxLines) =>
       .filter(Boolean);
     if (lines.length > maxLines) throw invalidInput(`${label} can have at most ${maxLines} lines.`);
     return withinLength(label, lines.join('\n'), maxLength);
-  });
+  }).meta({ maxLength });
 
 const SIGN_RULES = {
   any: () => null,
@@ -86,7 +86,7 @@ const bounded =
         SIGN_RULES[sign](units) || (Math.abs(units) > max && `cannot be more than ${maxText}`);
       if (fault) throw invalidInput(`${label} ${fault}.`);
       return write(units);
-    });
+    }).describe(`${label}: a decimal, up to ${maxText}`);
 
 const rupees = { read: toPaise, write: fromPaise };
 export const price = bounded({ ...rupees, max: MAX_PRICE_PAISE, maxText: '₹1 crore' });
@@ -104,7 +104,7 @@ export const wholeNumber = (label, min, max) =>
     const value = readDecimal(typed, 0, label);
     if (value < min || value > max) throw invalidInput(`${label} must be from ${min} to ${max}.`);
     return value;
-  });
+  }).describe(`A whole number from ${min} to ${max}`);
 
 export const choice = (label, options) =>
   z.preprocess(
@@ -121,7 +121,8 @@ export const date = (label) =>
     .string(wrongType(label, 'text'))
     .trim()
     .pipe(z.iso.date(`${label} must be a real date, written as YYYY-MM-DD.`))
-    .refine((value) => value.startsWith('20'), `${label} must be in the years 2000 to 2099.`);
+    .refine((value) => value.startsWith('20'), `${label} must be in the years 2000 to 2099.`)
+    .meta({ format: 'date' });
 
 export const gstin = typedText('GSTIN', readGstin);
 
@@ -135,13 +136,15 @@ export const address = paragraph('Address', 250, 5);
 
 /** The length is checked before any item is read, so that an oversized list is refused at once. */
 export const list = (label, item, { min = 0, max }) =>
-  z.preprocess(
-    byRule((items) => {
-      if (items?.length > max) throw invalidInput(`${label} cannot number more than ${max}.`);
-      return items;
-    }),
-    z.array(item, wrongType(label, 'a list')).min(min, `${label} cannot be empty.`),
-  );
+  z
+    .preprocess(
+      byRule((items) => {
+        if (items?.length > max) throw invalidInput(`${label} cannot number more than ${max}.`);
+        return items;
+      }),
+      z.array(item, wrongType(label, 'a list')).min(min, `${label} cannot be empty.`),
+    )
+    .meta({ maxItems: max });
 
 export const record = (shape) =>
   z.object(shape, { error: 'This must be a JSON object with the documented fields.' });

@@ -4,12 +4,12 @@ import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
-import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import { findSessionUser } from '../auth/sessions.js';
-import { description, name, version } from '../package-info.js';
 import { requireDeclaredAccess } from './access.js';
 import { answerError, answerUnknownRoute, tooManyRequests } from './errors.js';
 import { loggerOptions, logReply } from './logging.js';
+import { openApiOptions } from './openapi.js';
 import { registerRoute } from './register-route.js';
 import { routes } from './routes.js';
 
@@ -28,7 +28,10 @@ function acceptMissingBodies(app) {
 }
 
 async function registerPlugins(app, { rateLimitPerMinute }) {
-  await app.register(helmet);
+  // No reply is a page, and the default policy for pages would be a quarter of every idle poll.
+  await app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } },
+  });
   // For the browser preview. No cookie is involved, so another origin gains nothing by it.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PATCH', 'DELETE'],
@@ -43,14 +46,7 @@ async function registerPlugins(app, { rateLimitPerMinute }) {
     errorResponseBuilder: (request, { ttl }) =>
       tooManyRequests('Too many requests. Wait a minute and try again.', ttl),
   });
-  await app.register(swagger, {
-    openapi: {
-      openapi: '3.1.0',
-      info: { title: name, version, description },
-      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
-    },
-    transform: jsonSchemaTransform,
-  });
+  await app.register(swagger, openApiOptions);
 }
 
 export async function buildApp({ db, clock, delivery, settings, logStream }) {

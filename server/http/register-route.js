@@ -10,7 +10,7 @@ import { findMembership, needsMembership, needsSignIn, requireAccess } from './a
  * with the `user`, their `ip` address and `now`.
  */
 export function registerRoute(app, services, route) {
-  const { method, url, access, summary, params, query, body, handle } = route;
+  const { method, url, access, summary, params, query, body, contentType, handle } = route;
   const { db, clock } = services;
 
   async function authorise(request) {
@@ -40,7 +40,7 @@ export function registerRoute(app, services, route) {
   app.route({
     method,
     url,
-    config: { access, ...route.config },
+    config: { access, contentType, ...route.config },
     schema: {
       summary,
       description: `Access: ${access}`,
@@ -54,7 +54,7 @@ export function registerRoute(app, services, route) {
     async handler(request, reply) {
       const input = { ...request.params, query: request.query, body: request.body };
       const result = await run(request, input);
-      if (route.contentType) reply.type(route.contentType);
+      if (contentType) reply.type(contentType);
       return result;
     },
   });
