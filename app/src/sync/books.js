@@ -1,4 +1,5 @@
 // The "books" are the phone's whole copy of a business's lists: { version, products, parties }.
+// The parties are read after the products, so they also carry their own `partiesVersion`.
 import { readPages } from '../services/transport.js';
 import { isUnsent, lostRightToBill } from './pendingOp.js';
 
@@ -43,7 +44,7 @@ async function readBooks(get, before, withParties) {
   const parties = applyChanges(before?.parties ?? [], partyChanges);
   // The very same object, so that an unchanged poll neither redraws nor rewrites anything.
   if (products === before?.products && parties === before.parties) return before;
-  return { version, products, parties };
+  return { version, products, parties, partiesVersion: partyChanges.version ?? version };
 }
 
 function isSpent(op, books, ops) {
@@ -58,7 +59,12 @@ function isSpent(op, books, ops) {
 
 /** Brings `before` up to date, after sending what is pending. `get` takes a path. */
 export async function refreshBooks({ outbox, get, businessId, withParties }, before) {
-  const read = () => readBooks(get, before, withParties);
+  const read = () =>
+    readBooks(get, before, withParties).catch(async (error) => {
+      // After a failed write they stay as drafts, and the refusal is what the caller must hear.
+      if (lostRightToBill(error)) await outbox.handToOwner(businessId).catch(() => {});
+      throw error;
+    });
   // With no copy at all, figures that may count a bill twice are better than none.
   if (!before) return outbox.wake().then(read);
   const books = await outbox.readSettled(businessId, read);

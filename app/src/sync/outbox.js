@@ -1,6 +1,6 @@
 import { UnknownOutcome } from '../services/transport.js';
 import { opStorage } from './opStorage.js';
-import { CUSTOMER_REFUSED, FORMAT, isSendable } from './pendingOp.js';
+import { behindCustomer, FORMAT, idIsTaken, isSendable } from './pendingOp.js';
 import { createSender } from './sender.js';
 import { sendOp } from './sendOp.js';
 
@@ -20,13 +20,17 @@ export function createOutbox(options) {
   const stored = opStorage(storage, userId);
   const ops = new Map();
   const answerListeners = new Set();
+  const unstoredAnswers = new Set();
+  let closed = false;
   let unreadable = 0;
   let loading = null;
   let lastEdit = Promise.resolve();
   let sendCount = 0;
 
-  const list = () => [...ops.values()].sort((a, b) => a.sequence - b.sequence);
-  const announce = () => onChange?.({ ops: list(), unreadable });
+  const customerOf = (op) => ops.get(op.payload.partyId);
+  const find = (id) => ops.get(id) && behindCustomer(ops.get(id), customerOf(ops.get(id)));
+  const list = () => [...ops.keys()].map(find).sort((a, b) => a.sequence - b.sequence);
+  const announce = () => closed || onChange?.({ ops: list(), unreadable });
 
   /** After a failed read, the next caller reads again. Nothing is written until one succeeds. */
   const load = () =>
@@ -59,12 +63,20 @@ export function createOutbox(options) {
   }
 
   /** If this write fails, the stored copy is sent again after a restart, which is always safe. */
-  const record = (op) =>
-    edit(async () => {
-      await stored.write(op).catch(() => {});
-      ops.set(op.id, op);
-      announce();
-    });
+  async function record(op) {
+    await stored.write(op).catch(() => op.landed && unstoredAnswers.add(op.id));
+    ops.set(op.id, op);
+    announce();
+  }
+
+  /** After a restart, a landed bill that is still stored as unsent would be added to newer books. */
+  async function storeAnswers() {
+    for (const id of unstoredAnswers) {
+      // A full phone can still remove.
+      if (ops.has(id)) await stored.write(ops.get(id)).catch(() => stored.remove(id));
+      unstoredAnswers.delete(id);
+    }
+  }
 
   async function drop(id) {
     await stored.remove(id);
@@ -75,16 +87,18 @@ export function createOutbox(options) {
   async function sendNext() {
     await load();
     const next = list().find(isSendable);
-    if (!next) return false;
+    if (!next || closed) return false;
     const op = { ...next, attempts: next.attempts + 1 };
     ops.set(op.id, op);
     sendCount += 1;
 
-    const customer = ops.get(op.payload.partyId);
+    const customer = customerOf(op);
     const { changes, invoice } = await sendOp(request, op, customer?.refusal && customer);
+    // The next outbox owns the stored copy by now, and will ask again.
+    if (closed) return false;
     const answered = { ...op, ...changes };
     if (answered.landed) onLanded?.(answered, invoice);
-    await record(answered);
+    await edit(() => record(answered));
     for (const listener of answerListeners) listener(answered);
     return true;
   }
@@ -93,8 +107,8 @@ export function createOutbox(options) {
   /** Only a refused operation can be replaced: any other may already be on the server. */
   async function enqueue({ businessId, kind, payload, draft }) {
     const { id } = payload;
-    const earlier = ops.get(id);
-    if (earlier && !earlier.refusal) return;
+    const earlier = find(id);
+    if (earlier && !earlier.refusal) return earlier;
     // A fixed customer stays ahead of their bills. A fixed bill goes behind any customer added since.
     const keepsPlace = earlier && kind === 'customer';
     const sequence = keepsPlace ? earlier.sequence : (list().at(-1)?.sequence ?? 0) + 1;
@@ -110,24 +124,28 @@ export function createOutbox(options) {
       attempts,
       kind,
       payload,
-      draft,
+      draft: draft ?? earlier?.draft,
     });
+    return earlier;
+  }
 
-    for (const { refusal, ...bill } of list()) {
-      if (refusal?.code === CUSTOMER_REFUSED && bill.payload.partyId === id) await store(bill);
+  async function readdressRefused(businessId) {
+    for (const { refusal, ...op } of list()) {
+      const isSetAside = op.kind === 'bill' && refusal && !idIsTaken(refusal);
+      if (op.businessId === businessId && isSetAside) await store({ ...op, kind: 'ask_owner' });
     }
   }
 
   /** The operation once it has an answer, or as it stands when the queue sticks or time is up. */
   function answerTo(id, waitMs) {
-    const atFirst = ops.get(id);
+    const atFirst = find(id);
     return new Promise((resolve) => {
       const listener = (op) => op.id === id && !isSendable(op) && finish();
       const timer = timers.setTimeout(finish, waitMs);
       function finish() {
         timers.clearTimeout(timer);
         answerListeners.delete(listener);
-        resolve(ops.get(id) ?? atFirst);
+        resolve(find(id) ?? atFirst);
       }
       answerListeners.add(listener);
       sender.wake().then(finish);
@@ -139,13 +157,24 @@ export function createOutbox(options) {
     list,
     answerTo,
     wake: sender.wake,
-    close: sender.stop,
 
-    /** Stores `{ businessId, kind, payload, draft }`, or rejects with a `StorageFailure`. */
+    /** Stops sending. Nothing more is announced, and a reply that is on its way is ignored. */
+    close() {
+      closed = true;
+      sender.stop();
+    },
+
+    /**
+     * Stores `{ businessId, kind, payload, draft }`, or rejects with a `StorageFailure`. Gives the
+     * operation that already had this id, if any.
+     */
     add: (entry) => edit(() => enqueue(entry)),
 
     /** Drops a refused operation: it is back in its form, or the server holds its id. */
-    release: (id) => edit(() => ops.get(id)?.refusal && drop(id)),
+    release: (id) => edit(() => find(id)?.refusal && drop(id)),
+
+    /** For a user who can no longer bill there, and so can no longer see or fix their refused bills. */
+    handToOwner: (businessId) => edit(() => readdressRefused(businessId)).then(sender.flush),
 
     /** Drops the operations that the phone has no more use for. */
     prune: (isSpent) =>
@@ -166,6 +195,7 @@ export function createOutbox(options) {
         }
         const sendsBefore = sendCount;
         const figures = await read();
+        await edit(storeAnswers);
         if (sendCount === sendsBefore) return figures;
       }
     },

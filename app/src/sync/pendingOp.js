@@ -23,3 +23,14 @@ export const idIsTaken = (refusal) =>
 
 /** Our own reason for setting a bill aside, with no request made. */
 export const CUSTOMER_REFUSED = 'customer_refused';
+
+/**
+ * A bill is set aside for as long as its new customer is. This is never stored, so fixing the
+ * customer frees all their bills in one write, which no kill can leave half done.
+ */
+export function behindCustomer(op, customer) {
+  const refusal = op.kind === 'bill' && isSendable(op) && customer?.refusal;
+  if (!refusal || lostRightToBill(refusal) || idIsTaken(refusal)) return op;
+  const message = `The new customer ${customer.payload.name} was refused: ${refusal.message}`;
+  return { ...op, refusal: { code: CUSTOMER_REFUSED, message } };
+}

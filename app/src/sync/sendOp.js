@@ -1,6 +1,6 @@
 import { outcomeOf } from '@wholesale/rules';
 import { UnknownOutcome } from '../services/transport.js';
-import { CUSTOMER_REFUSED, lostRightToBill } from './pendingOp.js';
+import { lostRightToBill } from './pendingOp.js';
 
 const PATHS = {
   customer: '/parties',
@@ -33,16 +33,6 @@ function landing(op, reply) {
  * own operation was refused.
  */
 export async function sendOp(request, op, refusedCustomer) {
-  // What a removed member made goes to the owner, since the goods may have left the shop.
-  const toOwner = { changes: { kind: 'ask_owner' } };
-
-  if (op.kind === 'bill' && refusedCustomer) {
-    const { refusal, payload } = refusedCustomer;
-    if (lostRightToBill(refusal)) return toOwner;
-    const message = `The new customer ${payload.name} was refused: ${refusal.message}`;
-    return { changes: { refusal: { code: CUSTOMER_REFUSED, message } } };
-  }
-
   const { businessId } = op;
   const body = bodyOf(op, refusedCustomer);
   const { value, refusal } = await outcomeOf(
@@ -50,7 +40,8 @@ export async function sendOp(request, op, refusedCustomer) {
   );
   if (!refusal) return landing(op, value);
   if (PASSING_REFUSALS.includes(refusal.code)) throw refusal;
-  if (op.kind === 'bill' && lostRightToBill(refusal)) return toOwner;
+  // What a removed member made goes to the owner, since the goods may have left the shop.
+  if (op.kind === 'bill' && lostRightToBill(refusal)) return { changes: { kind: 'ask_owner' } };
   const { code, message, details } = refusal;
   return { changes: { refusal: { code, message, details } } };
 }

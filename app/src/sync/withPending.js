@@ -10,9 +10,11 @@ import {
 } from '@wholesale/rules';
 import { isSendable } from './pendingOp.js';
 
-/** Bills on their way, and those that landed after these books were read. */
-const isUncounted = (op, books) =>
-  (op.kind === 'bill' && isSendable(op)) || op.landed?.version > books.version;
+/** Bills on their way, and those that landed after a list was read at this version. */
+const draftsBeyond = (version, ops) =>
+  ops
+    .filter((op) => (op.kind === 'bill' && isSendable(op)) || op.landed?.version > version)
+    .map((op) => op.draft);
 
 function lessSold(products, drafts) {
   const sold = milliByProduct(drafts.flatMap((draft) => draft.lines));
@@ -54,9 +56,9 @@ function plusNewCustomers(parties, ops) {
 
 /** The books as the shop stands: with this phone's pending bills and customers, each counted once. */
 export function withPending(books, ops) {
-  const drafts = ops.filter((op) => isUncounted(op, books)).map((op) => op.draft);
+  const { products, parties, version, partiesVersion = version } = books;
   return {
-    products: lessSold(books.products, drafts),
-    parties: plusOwed(plusNewCustomers(books.parties, ops), drafts),
+    products: lessSold(products, draftsBeyond(version, ops)),
+    parties: plusOwed(plusNewCustomers(parties, ops), draftsBeyond(partiesVersion, ops)),
   };
 }
