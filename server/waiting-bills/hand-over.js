@@ -32,7 +32,6 @@ export async function handOver(scope, { madeAt, ...request }, status) {
       waitingBillId: id,
     });
   }
-  requireMadeAsMember(scope, { madeAt, orderId });
 
   if (await anyRow(scope.select('invoices').where('id', '=', id))) {
     if (!stillBills(scope)) return { id, status: 'issued' };
@@ -41,6 +40,8 @@ export async function handOver(scope, { madeAt, ...request }, status) {
     return { id, status: 'issued', invoice };
   }
   if (first) return { id, status: first.status };
+  // Only now, since a phone whose clock ran ahead must still hear what became of its bill.
+  requireMadeAsMember(scope, { madeAt, orderId });
 
   const bill = orderId
     ? { ...request, ...(await billOfOrder(scope, orderId)) }
