@@ -50,7 +50,7 @@ function fullestInvoice(sample, saved) {
 
 for (const [kind, sample] of Object.entries({ ...LATIN, ...INDIC })) {
   test(`every field at its longest fits, in ${kind}`, async () => {
-    const longReason = cancelled({ reason: fill(sample, 200), byName: fill(sample, 80) });
+    const longReason = cancelled({ reason: fill(sample, 200) });
     for (const saved of [{}, longReason]) {
       const { pages } = await print(fullestInvoice(sample, saved), LARGER);
       assert.equal(pages.join('').match(/1006 2 pcs 100.00/g).length, 45);
@@ -114,7 +114,7 @@ test('text that looks like HTML stays text in every field', async () => {
       items: [{ name: text }],
       business: { name: text, address: text, bankDetails: text, terms: text },
       party: { name: text, address: text },
-      saved: cancelled({ reason: text, byName: text }),
+      saved: cancelled({ reason: text }),
     });
   const { pdf, tags } = await print(invoiceSaying(typed));
   const plain = await print(invoiceSaying('plain'));

@@ -71,7 +71,6 @@ export const cancelled = (cancellation) => ({
   status: 'cancelled',
   cancellation: {
     at: '2027-01-10T08:35:00.000Z',
-    byName: 'Ramesh',
     reason: null,
     keptPayment: false,
     ...cancellation,

@@ -8,7 +8,8 @@ import {
   unpaidPaise,
 } from '@wholesale/rules';
 import { toWords } from 'to-words/en-IN';
-import { describeHsnSummary, describeLines, taxHeads } from './describeTables.js';
+import { describeHsnSummary, describeLines } from './describeTables.js';
+import { describeTotals, entry } from './describeTotals.js';
 import { describeUpi } from './describeUpi.js';
 
 const PAID_LABELS = {
@@ -17,8 +18,6 @@ const PAID_LABELS = {
   bank: 'Paid by bank transfer',
   cheque: 'Paid by cheque',
 };
-
-const entry = (key, label, value) => ({ key, label, value });
 
 const describeParty = ({ name, address, gstin, stateCode }) => ({
   name,
@@ -29,10 +28,10 @@ const describeParty = ({ name, address, gstin, stateCode }) => ({
 
 function cancellationDetail({ cancellation, payment }) {
   if (!cancellation) return null;
-  const { at, byName, reason, keptPayment } = cancellation;
+  const { at, reason, keptPayment } = cancellation;
   const fate = keptPayment ? 'kept as an advance' : 'returned';
   return [
-    `Cancelled on ${formatMoment(at)}${byName ? ` by ${byName}` : ''}.`,
+    `Cancelled on ${formatMoment(at)} by the owner.`,
     toPaise(payment?.amount ?? 0) > 0 && `The ${formatRupees(payment.amount)} paid was ${fate}.`,
     reason && `Reason: ${reason}`,
   ]
@@ -52,15 +51,6 @@ function describeNotice(invoice) {
     watermark: 'DRAFT',
     detail: 'This bill has not been issued yet, so it has no number.',
   };
-}
-
-function describeTotals(invoice) {
-  const { chargesGst, taxable, roundOff } = invoice;
-  return [
-    entry('taxable', chargesGst ? 'Taxable value' : 'Subtotal', formatRupees(taxable)),
-    ...taxHeads(invoice).map(({ key, label }) => entry(key, label, formatRupees(invoice[key]))),
-    entry('roundOff', 'Round-off', `${toPaise(roundOff) > 0 ? '+' : ''}${formatRupees(roundOff)}`),
-  ];
 }
 
 function amountInWords(total) {
@@ -107,8 +97,7 @@ export function describeInvoice(invoice) {
     ],
     ...describeLines(invoice),
     hsnSummary: describeHsnSummary(invoice),
-    totals: describeTotals(invoice),
-    total: entry('total', 'Total', formatRupees(invoice.total)),
+    ...describeTotals(invoice),
     words: amountInWords(invoice.total),
     payment: describePayment(invoice),
     bankDetails: invoice.bankDetails ?? null,

@@ -69,7 +69,7 @@ test('payment says what came with the bill and what went on credit', () => {
 test('a cancellation says when, by whom, why, and what became of the money', () => {
   const detail = (cancellation, bill) =>
     described({ bill, saved: cancelled(cancellation) }).notice.detail;
-  const when = 'Cancelled on 10 Jan 2027, 2:05 pm by Ramesh.';
+  const when = 'Cancelled on 10 Jan 2027, 2:05 pm by the owner.';
   assert.equal(detail({ reason: 'Wrong rate' }), `${when} Reason: Wrong rate`);
   assert.equal(detail({}, paying('36.00')), `${when} The ₹36.00 paid was returned.`);
   assert.equal(

@@ -16,7 +16,8 @@ export function createPushService({ post }) {
     announceChanges(before, after) {
       const stamps = new Map(before.map(({ kind, stamp }) => [kind, stamp]));
       const risen = after.filter(({ kind, stamp }) => stamp > (stamps.get(kind) ?? 0));
-      for (const alert of risen) handlers.forEach((handler) => handler(alert));
+      // The most pressing is listed first, and is announced last so that its banner stays.
+      for (const alert of risen.reverse()) handlers.forEach((handler) => handler(alert));
     },
   };
 }

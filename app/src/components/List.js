@@ -1,0 +1,83 @@
+import { FlashList } from '@shopify/flash-list';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { sendDraftsNow } from '../hooks/pending';
+import { colors, layout, space } from '../styles/theme';
+import { Loaded } from './States';
+
+/** Pulling down sends what is pending and fetches all that is on screen. */
+export function PullToRefresh(props) {
+  const queryClient = useQueryClient();
+  const [refreshing, setRefreshing] = useState(false);
+  async function refresh() {
+    setRefreshing(true);
+    await sendDraftsNow();
+    await queryClient.invalidateQueries();
+    setRefreshing(false);
+  }
+  return (
+    <RefreshControl
+      {...props}
+      refreshing={refreshing}
+      onRefresh={refresh}
+      colors={[colors.accent]}
+    />
+  );
+}
+
+// A list that gains a first row must show it, where FlashList would hold its place.
+export const LIST_BEHAVIOUR = {
+  keyboardShouldPersistTaps: 'handled',
+  maintainVisibleContentPosition: { disabled: true },
+};
+
+/** The ref of a list that returns to its top when `viewKey` changes, as it does with a search. */
+export function useListRef(viewKey) {
+  const list = useRef(null);
+  useEffect(() => {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [viewKey]);
+  return list;
+}
+
+const Slot = ({ children }) => <View style={[layout.readable, styles.slot]}>{children}</View>;
+
+/** Cards in a virtualised list. `header` and `footer` scroll with them. */
+export const List = ({
+  items,
+  renderItem,
+  keyOf = ({ id }) => id,
+  header,
+  footer,
+  empty,
+  viewKey,
+  onEndReached,
+}) => (
+  <FlashList
+    {...LIST_BEHAVIOUR}
+    ref={useListRef(viewKey)}
+    data={items}
+    keyExtractor={keyOf}
+    renderItem={({ item }) => <Slot>{renderItem(item)}</Slot>}
+    ListHeaderComponent={header ? <Slot>{header}</Slot> : null}
+    ListFooterComponent={footer ? <Slot>{footer}</Slot> : null}
+    ListEmptyComponent={empty}
+    onEndReached={onEndReached}
+    refreshControl={<PullToRefresh />}
+    tabIndex={0}
+    contentContainerStyle={styles.content}
+  />
+);
+
+/** A `List` of a `usePagedList`. Its header stays while the pages load or fail. */
+export function PagedList({ list: { query, items }, empty, ...props }) {
+  const loadMore = () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false });
+  const emptyState = <Loaded queries={[query]}>{() => empty}</Loaded>;
+  return <List {...props} items={items ?? []} empty={emptyState} onEndReached={loadMore} />;
+}
+
+const styles = StyleSheet.create({
+  content: { paddingVertical: space.md },
+  slot: { paddingHorizontal: space.lg, paddingVertical: space.xs, gap: space.sm },
+});

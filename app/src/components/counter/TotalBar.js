@@ -1,0 +1,70 @@
+import { formatRupees } from '@wholesale/rules';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors, layout, radius, size, space } from '../../styles/theme';
+import { plural, Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { useTotals } from './useTotals';
+
+const BarButton = ({ label, busy, onPress, main }) => (
+  <Touchable
+    aria-label={label}
+    aria-busy={busy}
+    onPress={() => onPress()}
+    style={[layout.centred, styles.button, main && styles.main]}
+  >
+    {busy ? (
+      <ActivityIndicator color={colors.text} aria-label="Working" />
+    ) : (
+      <Text kind="strong" style={!main && styles.light}>
+        {label}
+      </Text>
+    )}
+  </Touchable>
+);
+
+/** The dark bar: count, total and the next step. `main` and `other` are `{ label, onPress, busy? }`. */
+export function TotalBar({ basket, business, party, note, main, other }) {
+  const { count, totals } = useTotals(basket, business, party);
+  if (count === 0) return null;
+  return (
+    <View style={[layout.readable, styles.margin]}>
+      <View style={styles.bar}>
+        <View style={styles.figures}>
+          <Text kind="caption" numberOfLines={1} style={styles.count}>
+            {plural(count, 'item')}
+            {note && ` · ${note}`}
+          </Text>
+          <Text kind="heading" figures style={styles.light} testID="running-total">
+            {totals ? formatRupees(totals.total).replace('.00', '') : 'Too large'}
+          </Text>
+        </View>
+        {other && <BarButton {...other} />}
+        <BarButton {...main} main />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  margin: { paddingHorizontal: space.sm, paddingVertical: space.xs },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.sm,
+    paddingLeft: space.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.bar,
+  },
+  figures: { flex: 1 },
+  count: { color: colors.mutedOnBar },
+  light: { color: colors.onBar },
+  button: {
+    minHeight: size.touch,
+    minWidth: 72,
+    paddingHorizontal: space.md,
+    borderRadius: radius.input,
+    backgroundColor: colors.barButton,
+  },
+  main: { backgroundColor: colors.card },
+});

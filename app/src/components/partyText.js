@@ -1,0 +1,20 @@
+import { creditLeftPaise, formatPaise, toPaise } from '@wholesale/rules';
+import { dotted } from './Row';
+
+/** A balance as `{ amount, meaning }`, never a bare negative number. */
+export function describeBalance({ kind, balance }) {
+  const paise = toPaise(balance);
+  const owing = kind === 'supplier' ? 'To pay' : 'Due';
+  return { amount: formatPaise(Math.abs(paise)), meaning: paise < 0 ? 'Advance' : owing };
+}
+
+export function describeCredit(customer) {
+  const left = creditLeftPaise(customer);
+  if (left === null) return null;
+  return left < 0 ? `${formatPaise(-left)} over the limit` : `Credit left ${formatPaise(left)}`;
+}
+
+export function describeStanding(customer) {
+  const { amount, meaning } = describeBalance(customer);
+  return dotted(`${meaning} ${amount}`, describeCredit(customer));
+}

@@ -1,0 +1,79 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { MAX_LINES } from '@wholesale/rules';
+import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
+import { lineFor, steppedQty } from './basketLines';
+import { toast } from './feedback';
+
+const FORMAT = 1;
+
+/**
+ * Lines being put together, for a bill or an order, with the fields of `blankFields`. It is stored
+ * after every edit, so it outlasts a kill. Its id is made when it is started, and kept until it is
+ * saved.
+ */
+export function createBasket(name, blankFields) {
+  const blank = () => ({ ...blankFields, id: randomUUID(), lines: [] });
+  const useBasket = create(() => ({ ...blankFields, id: null, lines: [], saving: false }));
+  const { getState, setState } = useBasket;
+  let key = null;
+  let warned = false;
+
+  async function persist() {
+    const { saving, ...typed } = getState();
+    try {
+      await AsyncStorage.setItem(key, JSON.stringify({ format: FORMAT, ...typed }));
+      warned = false;
+    } catch {
+      if (!warned) toast(`This ${name} cannot be stored. Free some of the phone's storage.`);
+      warned = true;
+    }
+  }
+
+  /** Nothing changes while it is being saved, as the change would be lost. */
+  function change(fields) {
+    if (getState().saving) return;
+    setState(fields);
+    persist();
+  }
+
+  const lineOf = (productId) => getState().lines.find((line) => line.productId === productId);
+
+  function changeLine(productId, fields) {
+    const edited = (line) => (line.productId === productId ? { ...line, ...fields } : line);
+    change({ lines: getState().lines.map(edited) });
+  }
+
+  function add(product) {
+    const { lines } = getState();
+    if (lineOf(product.id)) return;
+    if (lines.length < MAX_LINES) change({ lines: [...lines, lineFor(product)] });
+    else toast(`A ${name} can have at most ${MAX_LINES} lines.`);
+  }
+
+  const step = (productId, by) => changeLine(productId, { qty: steppedQty(lineOf(productId), by) });
+
+  return {
+    useBasket,
+    getState,
+    change,
+    changeLine,
+    add,
+    step,
+    persist,
+    addOne: (product) => (lineOf(product.id) ? step(product.id, 1) : add(product)),
+    remove: (productId) =>
+      change({ lines: getState().lines.filter((line) => line.productId !== productId) }),
+    start: (fields) => change({ ...blank(), ...fields }),
+    setSaving: (saving) => setState({ saving }),
+    forgetStoredCopy: () => AsyncStorage.removeItem(key),
+
+    /** `isSaved(id)` spots a basket that was saved just before a kill. */
+    async open({ userId, businessId }, isSaved = () => false) {
+      key = `${name}/${userId}/${businessId}`;
+      const { format, ...typed } = JSON.parse(await AsyncStorage.getItem(key)) ?? {};
+      const resumes = format === FORMAT && !isSaved(typed.id);
+      setState({ ...blank(), ...(resumes && typed), saving: false });
+    },
+  };
+}

@@ -1,0 +1,46 @@
+// A basket's line holds what was typed, and the price and rate that were shown for it:
+// { productId, name, unit, minOrderQty, qty, discountPct, unitPrice, gstRate }.
+import { attempt, billLineSchema, fromMilli, requireSaleQty, toMilli } from '@wholesale/rules';
+
+export const lineFor = (product, typed) => ({
+  productId: product.id,
+  name: product.name,
+  unit: product.unit,
+  minOrderQty: product.minOrderQty,
+  qty: String(product.minOrderQty),
+  discountPct: '',
+  unitPrice: product.wholesalePrice,
+  gstRate: product.gstRate,
+  ...typed,
+});
+
+/** One more or one fewer, never below the minimum. */
+export function steppedQty({ qty, minOrderQty }, step) {
+  const milli = attempt(() => toMilli(qty)).value ?? 0;
+  return fromMilli(Math.max(milli + step * 1000, minOrderQty * 1000));
+}
+
+function parseLine(line) {
+  const { data, error } = billLineSchema.safeParse(line);
+  if (error) return { problem: error.issues[0].message, field: error.issues[0].path[0] };
+  if (!data.unitPrice) return { problem: 'Price is required.', field: 'unitPrice' };
+  const { refusal } = attempt(() => requireSaleQty(line, data.qty));
+  return refusal ? { problem: refusal.message, field: 'qty' } : { value: data };
+}
+
+const readings = new WeakMap();
+
+/** `{ value }` in the API's form, or `{ problem, field }`. A keystroke parses only its own line. */
+export function readLine(line) {
+  if (!readings.has(line)) readings.set(line, parseLine(line));
+  return readings.get(line);
+}
+
+export const validLines = (lines) => lines.map((line) => readLine(line).value).filter(Boolean);
+
+export function firstLineProblem(lines) {
+  const line = lines.find((candidate) => readLine(candidate).problem);
+  if (!line) return null;
+  const { problem } = readLine(line);
+  return problem.includes(line.name) ? problem : `${line.name}: ${problem}`;
+}

@@ -1,0 +1,87 @@
+import { billSchema, fromMilli, invalidInput, milliByProduct } from '@wholesale/rules';
+import { createBasket } from './basket';
+import { firstLineProblem, lineFor, validLines } from './basketLines';
+
+/** The bill being typed. It has a `date` only when it is a refused draft being fixed. */
+export const bill = createBasket('bill', {
+  partyId: null,
+  paymentMode: null,
+  paidAmount: '',
+  buyerAddress: '',
+  date: null,
+});
+
+/** Credit for a named customer and cash for a walk-in, until another is chosen. */
+export function paymentModeOf({ partyId, paymentMode }) {
+  if (partyId) return paymentMode ?? 'credit';
+  return paymentMode && paymentMode !== 'credit' ? paymentMode : 'cash';
+}
+
+/** The `payment` and `buyerAddress` of a request, from what was typed for a bill or an order. */
+export function typedSettlement(typed) {
+  const mode = paymentModeOf(typed);
+  const amount = typed.partyId ? typed.paidAmount : null;
+  return { payment: mode === 'credit' ? null : { mode, amount }, buyerAddress: typed.buyerAddress };
+}
+
+export function parseOrRefuse(schema, fields) {
+  const { data, error } = schema.safeParse(fields);
+  if (error) throw invalidInput(error.issues[0].message);
+  return data;
+}
+
+export function requestOfBill(typed, today) {
+  const problem = firstLineProblem(typed.lines);
+  if (problem) throw invalidInput(problem);
+  const { id, partyId, date, lines } = typed;
+  const request = { id, partyId, date: date ?? today, lines: validLines(lines) };
+  return parseOrRefuse(billSchema, { ...request, ...typedSettlement(typed) });
+}
+
+/** Takes the prices and rates of a `price_changed` refusal, once the clerk has accepted them. */
+export function repriceBill(currentLines) {
+  const current = new Map(currentLines.map((line) => [line.productId, line]));
+  const lines = bill.getState().lines.map((line) => {
+    const { unitPrice, gstRate } = current.get(line.productId);
+    return { ...line, unitPrice, gstRate };
+  });
+  bill.change({ lines });
+}
+
+export const chooseCustomer = (partyId) =>
+  bill.change({ partyId, paidAmount: '', buyerAddress: '' });
+
+/** The same goods at today's prices, under a new id. Gives the names of those no longer sold. */
+export function startBillAgain(invoice, productsById) {
+  const isSold = (line) => productsById.get(line.productId)?.active;
+  const sold = invoice.lines.filter(isSold);
+  const lines = [...milliByProduct(sold)].map(([productId, milli]) => {
+    const { discountPct } = sold.find((line) => line.productId === productId);
+    return lineFor(productsById.get(productId), {
+      qty: fromMilli(milli),
+      discountPct: String(discountPct || ''),
+    });
+  });
+  bill.start({ partyId: invoice.partyId, lines });
+  return invoice.lines.filter((line) => !isSold(line)).map((line) => line.name);
+}
+
+/** A refused draft goes back into the form as it was, under its own id and date. */
+export function startFixing({ payload, draft }, productsById) {
+  const lines = payload.lines.map((line, index) => ({
+    ...line,
+    name: draft.lines[index].name,
+    unit: draft.lines[index].unit,
+    minOrderQty: productsById.get(line.productId)?.minOrderQty ?? 1,
+    discountPct: String(line.discountPct || ''),
+  }));
+  bill.start({
+    id: payload.id,
+    date: payload.date,
+    partyId: payload.partyId,
+    paymentMode: payload.payment?.mode ?? null,
+    paidAmount: payload.payment?.amount ?? '',
+    buyerAddress: payload.buyerAddress ?? '',
+    lines,
+  });
+}
