@@ -17,6 +17,12 @@ async function decide(scope, row, status, reason) {
   return true;
 }
 
+const atCurrentPrices = ({ lines, partyId, payment }) => ({
+  lines: lines.map(({ unitPrice, gstRate, ...line }) => line),
+  // A walk-in pays the whole total, whatever it now comes to.
+  payment: payment && !partyId ? { mode: payment.mode } : payment,
+});
+
 export async function issueWaitingBill(scope, id, { dateToday, currentPrices, ...decision }) {
   const row = await findWaitingRow(scope, id);
   if (!(await decide(scope, row, 'issued'))) return readInvoice(scope, id);
@@ -24,12 +30,9 @@ export async function issueWaitingBill(scope, id, { dateToday, currentPrices, ..
   const { request } = row;
   const customer = await unsavedCustomer(scope, request);
   if (customer) await createParty(scope, customer);
-  const lines = currentPrices
-    ? request.lines.map(({ unitPrice, gstRate, ...line }) => line)
-    : request.lines;
   const bill = {
     ...request,
-    lines,
+    ...(currentPrices && atCurrentPrices(request)),
     date: dateToday ? scope.today : request.date,
     // The owner decides on the total that the owner was shown.
     expectedTotal: decision.expectedTotal,

@@ -101,6 +101,14 @@ test('the owner decides on current figures, and may take the day and prices of n
   assertHas(await decide('issue', afresh), { date: '2027-01-20', total: '472.00' });
 });
 
+test("a walk-in's payment follows the total when the owner takes current prices", async () => {
+  const { owner, product, ask, decide } = await openCounter();
+  await ask({ partyId: null, payment: { mode: 'upi', amount: 236 } });
+  await owner.patch(`/products/${product.id}`, { wholesalePrice: 200 });
+  const { payment } = await decide('issue', { currentPrices: true });
+  assert.deepEqual(payment, { mode: 'upi', amount: '472.00' });
+});
+
 test('a bill that cannot be drafted still reaches the owner, with its problem', async () => {
   const { owner, product, ask, review, decide } = await openCounter();
   await owner.delete(`/products/${product.id}`);
