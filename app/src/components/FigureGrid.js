@@ -3,20 +3,12 @@ import { layout, space } from '../styles/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-// Past this many characters, a figure at full size would not fit half a small phone.
-const LONG_FIGURE = 11;
-
 export function FigureCard({ label, value, note, tone = 'accent', onPress }) {
   const Frame = onPress ? Touchable : View;
   return (
     <Frame onPress={onPress} style={[layout.card, styles.card]}>
       <Text kind="caption">{label}</Text>
-      <Text
-        kind={value.length > LONG_FIGURE ? 'strong' : 'title'}
-        tone={tone}
-        figures
-        style={value.length <= LONG_FIGURE && styles.figure}
-      >
+      <Text kind="title" tone={tone} figures style={styles.figure}>
         {value}
       </Text>
       {note && <Text kind="caption">{note}</Text>}
@@ -30,5 +22,5 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   // It widens for a figure that does not fit, and its neighbour moves down.
   card: { flexGrow: 1, minWidth: '46%', maxWidth: '100%', padding: space.md, gap: 2 },
-  figure: { fontSize: 20 },
+  figure: { fontSize: 18 },
 });

@@ -14,7 +14,10 @@ export function describeCredit(customer) {
   return left < 0 ? `${formatPaise(-left)} over the limit` : `Credit left ${formatPaise(left)}`;
 }
 
-export function describeStanding(customer) {
-  const { amount, meaning } = describeBalance(customer);
-  return dotted(`${meaning} ${amount}`, describeCredit(customer));
+/** The balance and, if there is a limit, the credit left. */
+export function standingOf(party) {
+  const { amount, meaning } = describeBalance(party);
+  return [`${meaning} ${amount}`, describeCredit(party)];
 }
+
+export const describeStanding = (party) => dotted(...standingOf(party));

@@ -25,7 +25,7 @@ function searchOver(codesOf) {
     return records.find((record) => entryOf(record).codes.some((code) => keys.includes(code)));
   }
 
-  /** Partial words in any order. An exact code comes first, then names that start so. */
+  /** Partial words in any order. An exact code comes first, then names that start with one. */
   function search(records, typed) {
     const words = wordsOf(typed);
     if (words.length === 0) return records;
@@ -35,7 +35,7 @@ function searchOver(codesOf) {
       const { name, all } = entryOf(record);
       if (record === exact || !words.every((word) => all.includes(word))) continue;
       if (!words.every((word) => name.includes(word))) coded.push(record);
-      else (name.startsWith(words[0]) ? leading : named).push(record);
+      else (words.some((word) => name.startsWith(word)) ? leading : named).push(record);
     }
     return (exact ? [exact] : []).concat(leading, named, coded);
   }

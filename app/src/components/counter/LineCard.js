@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { readLine } from '../../stores/basketLines';
 import { layout, space, tones } from '../../styles/theme';
 import { IconButton } from '../Button';
-import { Labelled, Problem } from '../form/Labelled';
-import { dotted } from '../Row';
+import { Problem } from '../form/Labelled';
 import { Text } from '../Text';
 import { LineInput, QuantityStepper } from './QuantityStepper';
 
@@ -24,37 +23,25 @@ export const LineCard = memo(function LineCard({
     invalid: field === key,
     onChangeText: (text) => basket.changeLine(productId, { [key]: text }),
   });
-  const smallField = (key, label, props) => (
-    <View style={styles.smallField}>
-      <Labelled label={label}>
-        <LineInput aria-label={`${label} of ${name}`} {...bound(key)} {...props} />
-      </Labelled>
+  const smallField = (key, label, style, placeholder) => (
+    <View style={style}>
+      <Text kind="caption">{label}</Text>
+      <LineInput aria-label={`${label} of ${name}`} placeholder={placeholder} {...bound(key)} />
     </View>
   );
+  const price = `${formatRupees(value?.unitPrice ?? unitPrice)}/${unit}`;
   return (
     <View style={[layout.card, styles.card]}>
       <View style={layout.rowTop}>
         <View style={layout.grow}>
           <Text kind="strong">{name}</Text>
           <Text kind="caption" figures>
-            {dotted(
-              `${formatRupees(value?.unitPrice ?? unitPrice)} per ${unit}`,
-              showsRate && `GST ${gstRate}% extra`,
-            )}
+            {showsRate ? `${price} + ${gstRate}% GST` : price}
           </Text>
         </View>
         <Text kind="strong" figures>
           {value ? formatPaise(taxableValuePaise(value)) : '–'}
         </Text>
-      </View>
-      <View style={styles.controls}>
-        <QuantityStepper
-          line={line}
-          onStep={(by) => basket.step(productId, by)}
-          {...bound('qty')}
-        />
-        {editsDiscount && smallField('discountPct', 'Discount %', { placeholder: '0' })}
-        {editsPrice && smallField('unitPrice', 'Price ₹')}
         <IconButton
           icon="trash-outline"
           label={`Remove ${name}`}
@@ -63,6 +50,15 @@ export const LineCard = memo(function LineCard({
           style={styles.remove}
         />
       </View>
+      <View style={styles.controls}>
+        <QuantityStepper
+          line={line}
+          onStep={(by) => basket.step(productId, by)}
+          {...bound('qty')}
+        />
+        {editsDiscount && smallField('discountPct', 'Disc. %', styles.discount, '0')}
+        {editsPrice && smallField('unitPrice', 'Price ₹', styles.price)}
+      </View>
       {(problem ?? warning) && <Problem>{problem ?? warning}</Problem>}
     </View>
   );
@@ -70,7 +66,8 @@ export const LineCard = memo(function LineCard({
 
 const styles = StyleSheet.create({
   card: { padding: space.md, gap: space.sm },
-  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: space.sm },
-  smallField: { flexGrow: 1, flexBasis: 76, maxWidth: 140 },
-  remove: { marginLeft: 'auto' },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: 6 },
+  discount: { flexGrow: 1, flexBasis: 52, maxWidth: 100 },
+  price: { flexGrow: 2, flexBasis: 80, maxWidth: 140 },
+  remove: { margin: -space.sm - 2 },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { readLine } from '../../stores/basketLines';
 import { colors, layout, radius, size, space, tones } from '../../styles/theme';
@@ -17,7 +17,7 @@ export function QuantityBar({ basket, pick, onNext }) {
   const line = basket.useBasket(({ lines }) => lines.find((each) => each.productId === productId));
   const input = useRef(null);
   const [typing, setTyping] = useState(null);
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (pick.focus) input.current?.focus();
   }, [pick]);
   if (!line) return null;
@@ -58,6 +58,7 @@ export function QuantityBar({ basket, pick, onNext }) {
             invalid={Boolean(problem)}
             onChangeText={type}
             onStep={step}
+            selectTextOnFocus={false}
             returnKeyType="next"
             blurOnSubmit={false}
             onSubmitEditing={next}

@@ -39,7 +39,7 @@ export const QuantityStepper = ({ line: { name, unit }, onStep, ...input }) => (
 );
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  stepper: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   step: { borderRadius: radius.pill, backgroundColor: colors.fill },
   input: {
     minHeight: size.touch,
@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     textAlign: 'center',
     fontFamily: fonts.medium,
   },
-  quantity: { width: 76 },
+  quantity: { width: 64 },
 });

@@ -7,7 +7,7 @@ import { SummaryCard } from '../../components/counter/SummaryCard';
 import { useTotals } from '../../components/counter/useTotals';
 import { List } from '../../components/List';
 import { Notice } from '../../components/Notice';
-import { describeStanding } from '../../components/partyText';
+import { standingOf } from '../../components/partyText';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Empty, Loaded } from '../../components/States';
@@ -39,7 +39,7 @@ function Checkout({ navigation, business, books, party }) {
       <Row
         icon="person-outline"
         title={party?.name ?? 'Walk-in'}
-        details={party ? describeStanding(party) : 'Tap to choose a customer'}
+        details={party ? standingOf(party) : 'Tap to choose a customer'}
         onPress={() => navigation.navigate('ChooseCustomer')}
       />
       <BuyerAddress

@@ -13,7 +13,7 @@ import { BuyerAddress } from '../../components/counter/BuyerAddress';
 import { PaymentCard } from '../../components/counter/PaymentCard';
 import { SummaryCard } from '../../components/counter/SummaryCard';
 import { FromBooks } from '../../components/FromBooks';
-import { describeStanding } from '../../components/partyText';
+import { standingOf } from '../../components/partyText';
 import { Row } from '../../components/Row';
 import { Body, Footer, Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
@@ -76,7 +76,7 @@ function Conversion({ navigation, order, business, party, products }) {
   return (
     <>
       <Body>
-        <Row icon="person-outline" title={party.name} details={describeStanding(party)} />
+        <Row icon="person-outline" title={party.name} details={standingOf(party)} />
         <BuyerAddress
           party={party}
           taxable={draft?.taxable}
