@@ -8,10 +8,9 @@ import { startPostgres } from '../server/testing/postgres.js';
 
 const SERVER = fileURLToPath(new URL('../server', import.meta.url));
 
-// The process tests choose their own databases, so a second run of them would show nothing new.
 const serverTests = () =>
   readdirSync(SERVER, { recursive: true })
-    .filter((file) => file.endsWith('.test.js') && !file.startsWith('process-tests'))
+    .filter((file) => file.endsWith('.test.js'))
     .map((file) => join(SERVER, file));
 
 const named = process.argv.slice(2);
