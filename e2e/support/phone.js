@@ -1,4 +1,32 @@
+import assert from 'node:assert/strict';
+
 const PATIENCE_MS = 30_000;
+const STILL_MS = 150;
+
+function countFetches() {
+  const { fetch } = window;
+  window.fetchesUnderWay = 0;
+  window.fetch = (...request) => {
+    window.fetchesUnderWay += 1;
+    return fetch(...request).finally(() => (window.fetchesUnderWay -= 1));
+  };
+}
+
+const untilStill = (stillMs) =>
+  new Promise((resolve) => {
+    function finish() {
+      if (window.fetchesUnderWay > 0) timer = setTimeout(finish, stillMs);
+      else resolve(observer.disconnect() ?? true);
+    }
+    let timer = setTimeout(finish, stillMs);
+    const observer = new MutationObserver((changes) => {
+      // A button goes on spinning behind the question that it asked.
+      if (changes.every(({ target }) => target.closest('[role="progressbar"]'))) return;
+      clearTimeout(timer);
+      timer = setTimeout(finish, stillMs);
+    });
+    observer.observe(document, { subtree: true, childList: true, attributes: true });
+  });
 
 /** A browser context standing in for one person's phone, driven by what that person sees. */
 export async function openPhone(
@@ -8,6 +36,7 @@ export async function openPhone(
 ) {
   const context = await browser.newContext({ viewport, locale: 'en-IN' });
   context.setDefaultTimeout(PATIENCE_MS);
+  await context.addInitScript(countFetches);
   await prepare?.(context);
   const page = await context.newPage();
   const errors = [];
@@ -25,7 +54,6 @@ export async function openPhone(
   const phone = {
     page,
     context,
-    errors,
     taps: 0,
     control,
     field,
@@ -45,6 +73,15 @@ export async function openPhone(
     /** What a phone does on returning to the foreground: send, then poll. */
     foreground: () => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange'))),
     restart: () => page.goto(url),
+
+    /** Waits until nothing is being fetched and nothing on the screen moves. */
+    rest: () => page.waitForFunction(untilStill, STILL_MS),
+
+    /** Fails if the app threw an error that nothing caught. */
+    async close() {
+      await context.close();
+      assert.deepEqual(errors, []);
+    },
 
     /** Cuts the phone off from the backend, but not from the app's own files. */
     async setOffline(offline) {

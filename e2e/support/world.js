@@ -9,12 +9,14 @@ export async function startWorld(backendOptions) {
   const preview = await servePreview(backend.url);
   const browser = await launchChromium();
 
-  async function signIn(phone, contact) {
+  async function signIn(phone, contact, beforeCode) {
     await phone.fill('Mobile number or email', contact);
     await phone.tap('Send code');
     await phone.field('Code').waitFor();
+    await beforeCode?.();
     await phone.fill('Code', backend.codes.get(contact));
     await phone.tap('Sign in');
+    await phone.field('Code').waitFor({ state: 'detached' });
   }
 
   return {
