@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { pager } from '../db/pages.js';
 import { groupRows, notFound } from '../db/rows.js';
 import { sameBusiness } from '../db/scope.js';
-import { presentInvoice } from './stored-form.js';
+import { presentInvoice, TAX_COLUMNS } from './stored-form.js';
 
 const newestFirst = pager(
   { 'invoices.date': 'text', serial: 'whole' },
@@ -29,7 +29,8 @@ export async function readLineRows(scope, invoices) {
   if (invoices.length === 0) return new Map();
   const lines = await scope
     .select('invoiceLines')
-    .selectAll()
+    .select(['invoiceSerial', 'productId', 'name', 'hsn', 'unit', 'qtyMilli', 'unitPricePaise'])
+    .select(['discountPctBps', 'gstRateBps', ...TAX_COLUMNS])
     .where(
       'invoiceSerial',
       'in',
