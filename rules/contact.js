@@ -4,11 +4,17 @@ import { invalidInput } from './refusal.js';
 
 const emailAddress = z.email().max(254);
 
+// A number pasted from a phone's contacts carries invisible direction marks.
+const withoutSeparators = (typed) => typed.replace(/[\s()\-\p{Cf}]/gu, '');
+
 export const isEmail = (contact) => contact.includes('@');
 
 /** "+91" and ten digits for an Indian mobile number in any usual spelling, otherwise null. */
 export function indianMobile(typed) {
-  const phone = parsePhoneNumberFromString(typed.trim(), { defaultCountry: 'IN', extract: false });
+  const phone = parsePhoneNumberFromString(withoutSeparators(typed), {
+    defaultCountry: 'IN',
+    extract: false,
+  });
   return phone?.country === 'IN' && phone.isValid() ? phone.number : null;
 }
 
@@ -26,7 +32,7 @@ export function readContact(typed) {
 
 /** A party's phone may be a landline, which is kept as its digits. */
 export function readPhone(typed) {
-  const phone = indianMobile(typed) ?? typed.replace(/[\s()-]/g, '');
+  const phone = indianMobile(typed) ?? withoutSeparators(typed);
   if (/^(\+91|0)?[1-9]\d{9}$/.test(phone)) return phone.replace(/^(\+91|0)?/, '+91');
   throw invalidInput('Enter a 10-digit mobile number, or a landline with its STD code.');
 }

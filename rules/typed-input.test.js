@@ -15,7 +15,14 @@ const price = field.price('Price');
 const quantity = field.quantity('Quantity', 'positive');
 
 test('every usual spelling of a mobile number is one contact', () => {
-  for (const typed of ['98765 43210', '+91-9876543210', '09876543210']) {
+  const pasted = '\u202a+91 98765 43210\u202c';
+  for (const typed of [
+    '98765 43210',
+    '+91-9876543210',
+    '09876543210',
+    '(+91) 98765-43210',
+    pasted,
+  ]) {
     assert.equal(readContact(typed), '+919876543210');
   }
   assert.equal(readContact(' Owner@Example.COM '), 'owner@example.com');
@@ -25,6 +32,16 @@ test('a foreign number or half an email cannot sign in, but a party may have a l
   assertRefused(() => readContact('+44 7911 123456'), /10-digit Indian mobile/);
   assertRefused(() => readContact('owner@'), /full email address/);
   assert.equal(readPhone('(020) 2445-1234'), '+912024451234');
+});
+
+test('a null id is one left out, and a barcode may be a number that JSON holds exactly', () => {
+  const schema = field.record({ id: field.ownId, barcode: field.reference('Barcode', 48) });
+  const { id, barcode } = schema.parse({ id: null, barcode: 8901234567890 });
+  assert.deepEqual([id, barcode], [undefined, '8901234567890']);
+  assert.equal(
+    schema.safeParse({ barcode: 1e21 }).error.issues[0].message,
+    'Barcode must be text.',
+  );
 });
 
 test('amounts are read as people write them', () => {

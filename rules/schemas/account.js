@@ -1,8 +1,8 @@
 import { readContact } from '../contact.js';
 import { invalidInput } from '../refusal.js';
-import { choice, id, optional, record, text, typedNumber, typedText } from './fields.js';
+import { choice, id, optional, record, text, typedCode, typedNumber, typedText } from './fields.js';
 
-const contact = typedText('Mobile number or email', readContact);
+const contact = typedCode('Mobile number or email', readContact);
 
 const signInCode = typedNumber('The code', (typed) => {
   const code = typed.replace(/[\s-]/g, '');

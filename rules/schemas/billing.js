@@ -32,7 +32,7 @@ export const billLineSchema = field.record({
 });
 
 export const billSchema = field.record({
-  id: field.id('id').optional(),
+  id: field.ownId,
   partyId: field.optional(field.id('Customer')),
   date: field.optional(field.date('Date')),
   lines: field.lines(billLineSchema.shape),

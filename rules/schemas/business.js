@@ -19,18 +19,21 @@ const business = field.record({
   stateCode: field.optional(field.stateCode),
   address: field.address,
   invoicePrefix: field.typedText('Invoice prefix', readInvoicePrefix),
-  chargesGst: field.flag('chargesGst').optional(),
+  chargesGst: field.omissible(field.flag('chargesGst')),
   nextInvoiceNo: field.optional(field.wholeNumber('The next invoice number', 1, 99_999_999)),
-  gstRates: gstRates.optional(),
+  gstRates: field.omissible(gstRates),
   bankDetails: field.optional(field.paragraph('Bank details', 250, 5)),
   upiId: field.optional(upiId),
   terms: field.optional(field.paragraph('Terms', 500, 6)),
-  lowStockAlerts: field.flag('lowStockAlerts').optional(),
+  lowStockAlerts: field.omissible(field.flag('lowStockAlerts')),
 });
 
-export const newBusinessSchema = field.settledBy(business.extend({ id: field.id('id').optional() }), (fields) => ({
-  stateCode: settleState(fields),
-  chargesGst: settleChargesGst(fields),
-}));
+export const newBusinessSchema = field.settledBy(
+  business.extend({ id: field.ownId }),
+  (fields) => ({
+    stateCode: settleState(fields),
+    chargesGst: settleChargesGst(fields),
+  }),
+);
 
 export const businessChangesSchema = business.partial();

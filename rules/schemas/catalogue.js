@@ -17,8 +17,8 @@ const reorderLevel = field.wholeNumber('Reorder level', 0, 10_00_000);
 const product = field.record({
   name: field.text('Product name', 80),
   categoryId: field.optional(field.id('Category')),
-  sku: field.optional(field.text('SKU', 40)),
-  barcode: field.optional(field.text('Barcode', 48)),
+  sku: field.optional(field.reference('SKU', 40)),
+  barcode: field.optional(field.reference('Barcode', 48)),
   hsn,
   unit: field.choice('Unit', UNITS),
   gstRate: field.percent('GST rate'),
@@ -31,7 +31,7 @@ const product = field.record({
 
 export const newProductSchema = field.settledBy(
   product.extend({
-    id: field.id('id').optional(),
+    id: field.ownId,
     minOrderQty: field.orElse(minOrderQty, 1),
     reorderLevel: field.orElse(reorderLevel, 0),
     openingStock: field.orElse(field.quantity('Opening stock'), '0'),
@@ -55,7 +55,7 @@ function requireMovementFields({ type, qty, supplierId, costPrice }) {
 
 export const stockMovementSchema = field.settledBy(
   field.record({
-    id: field.id('id').optional(),
+    id: field.ownId,
     productId: field.id('Product'),
     type: field.choice('Type', ['purchase', 'adjust', 'damage']),
     qty: field.quantity('Quantity', 'any'),

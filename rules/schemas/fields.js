@@ -44,12 +44,22 @@ export const typedText = (label, read) =>
 export const typedNumber = (label, read) =>
   z.union([z.string(), z.number()], wrongType(label, 'a number')).transform(readWith(label, read));
 
+/** A number too long for JSON to have kept its digits is refused. */
+export const typedCode = (label, read) =>
+  z.preprocess(
+    (value) => (Number.isSafeInteger(value) ? String(value) : value),
+    typedText(label, read),
+  );
+
 /** May be left out. Blank or null means "none", which clears a stored value. */
 export const optional = (field) =>
   z.preprocess((value) => (isBlank(value) ? null : value), field.nullable()).optional();
 
 /** Left out, blank or null, it takes the fallback. */
 export const orElse = (field, fallback) => optional(field).transform((value) => value ?? fallback);
+
+/** May be left out. Blank or null is the same as that, and so clears nothing. */
+export const omissible = (field) => orElse(field, undefined).optional();
 
 function withinLength(label, value, maxLength) {
   if ([...value].length <= maxLength) return value;
@@ -58,8 +68,13 @@ function withinLength(label, value, maxLength) {
 
 const oneLine = (typed) => typed.trim().replace(/\s+/g, ' ');
 
-export const text = (label, maxLength) =>
-  typedText(label, (typed) => withinLength(label, oneLine(typed), maxLength)).meta({ maxLength });
+const singleLine = (typedAs) => (label, maxLength) =>
+  typedAs(label, (typed) => withinLength(label, oneLine(typed), maxLength)).meta({ maxLength });
+
+export const text = singleLine(typedText);
+
+/** A barcode or a cheque's number, which a program may send as a number. */
+export const reference = singleLine(typedCode);
 
 export const paragraph = (label, maxLength, maxLines) =>
   typedText(label, (typed) => {
@@ -115,6 +130,9 @@ export const choice = (label, options) =>
 export const flag = (label) => z.boolean(wrongType(label, 'true or false'));
 
 export const id = (label) => z.guid(wrongType(label, 'a UUID')).toLowerCase();
+
+/** The id under which a create can safely be sent again. */
+export const ownId = omissible(id('id'));
 
 export const date = (label) =>
   z

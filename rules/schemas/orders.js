@@ -10,7 +10,7 @@ export const orderLineSchema = field.record({
 });
 
 export const orderSchema = field.record({
-  id: field.id('id').optional(),
+  id: field.ownId,
   lines: field.lines(orderLineSchema.shape),
   note: field.optional(field.paragraph('Note', 300, 6)),
   expectedTotal,

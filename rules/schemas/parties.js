@@ -17,18 +17,18 @@ const party = field.record({
 });
 
 export const newPartySchema = field.settledBy(
-  party.extend({ id: field.id('id').optional(), kind: partyKind }),
+  party.extend({ id: field.ownId, kind: partyKind }),
   (fields) => ({ stateCode: settleState(fields) }),
 );
 
 export const partyChangesSchema = party.partial();
 
 export const paymentSchema = field.record({
-  id: field.id('id').optional(),
+  id: field.ownId,
   partyId: field.id('Party'),
   amount: field.amount('Amount', 'positive'),
   mode: paymentMode,
-  ref: field.optional(field.text('Reference', 60)),
+  ref: field.optional(field.reference('Reference', 60)),
   date: field.optional(field.date('Date')),
   invoiceId: field.optional(field.id('Invoice')),
 });
