@@ -20,7 +20,8 @@ const REFUSAL_CODES = {
 export const needsBuyerDetails = ({ buyer, taxable }) =>
   Boolean(buyer?.gstin) || toPaise(taxable) >= NAMED_BUYER_FROM_PAISE;
 
-function requireBuyerDetails(invoice) {
+export function requireBuyerAndPayment(invoice) {
+  requireFittingPayment(invoice);
   const { buyer } = invoice;
   if (buyer?.address || !needsBuyerDetails(invoice)) return;
   const message = buyer?.gstin
@@ -88,8 +89,7 @@ export function checkBill(sale) {
   // A confirmed old rate may have left the business's list since, but must be a real one.
   const knownRates = [...new Set([...business.gstRates, ...DEFAULT_GST_RATES])];
   for (const line of invoice.lines) requireAllowedRate(line.gstRate, knownRates);
-  requireFittingPayment(invoice);
-  requireBuyerDetails(invoice);
+  requireBuyerAndPayment(invoice);
 
   const [first] = warnings;
   if (first) throw new Refusal(REFUSAL_CODES[first.kind], first.message, { warnings });

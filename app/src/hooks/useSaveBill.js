@@ -1,6 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { attempt, checkBill, draftInvoice, invalidInput } from '@wholesale/rules';
+import {
+  attempt,
+  checkBill,
+  draftInvoice,
+  invalidInput,
+  requireBuyerAndPayment,
+} from '@wholesale/rules';
 import { haptics } from '../services/haptics';
 import { BOOKS_KEY } from '../services/offlineCache';
 import { clock } from '../stores/api';
@@ -17,6 +23,10 @@ import { useAction } from './useAction';
 import { useMember } from './useMember';
 
 const FRESH_FIGURES_WAIT_MS = 2000;
+const COUNTER_SCREENS = ['NewBill', 'Checkout', 'ChooseCustomer'];
+
+const isAtCounter = (navigation) =>
+  COUNTER_SCREENS.includes(navigation.getState().routes.at(-1).name);
 
 /** The queue's entry for the typed bill, after the backend's own checks on the cached figures. */
 function checkedEntry({ queryClient, member }, { askOwner, confirmed }) {
@@ -39,7 +49,11 @@ function checkedEntry({ queryClient, member }, { askOwner, confirmed }) {
   const business = queryClient.getQueryData(businessQuery.queryKey);
   const sale = { bill: request, business, party, products: books.productsById, today, role };
   const draft = askOwner ? draftInvoice(sale) : checkBill(sale);
-  const payload = { ...request, expectedTotal: draft.total };
+  // The owner can overrule a warning, but cannot name the buyer or change the payment.
+  if (askOwner) requireBuyerAndPayment(draft);
+  // What a customer handed over stays that amount, even if the bill is repriced later.
+  const payment = party ? draft.payment : request.payment;
+  const payload = { ...request, payment, expectedTotal: draft.total };
   return { businessId, kind: askOwner ? 'ask_owner' : 'bill', payload, draft };
 }
 
@@ -60,13 +74,13 @@ async function trySave(context, decision) {
     if (check().refusal && isOnline()) await refreshFigures(context.queryClient);
     const { value: entry, refusal } = check();
     if (refusal) return refusal;
-    const isOnForm = () => context.navigation.isFocused();
+    const isOnForm = () => isAtCounter(context.navigation);
     const op = await submitFromForm(entry, {
       isOnForm,
       onStored: bill.forgetStoredCopy,
       onRefused: bill.persist,
     });
-    if (!op.refusal || !isOnForm()) return undefined;
+    if (!op.refusal || !(op.released || isOnForm())) return undefined;
     await refreshFigures(context.queryClient);
     return op.refusal;
   } finally {
@@ -76,7 +90,11 @@ async function trySave(context, decision) {
 
 function leaveCounter(navigation, name, id) {
   bill.start();
-  if (!navigation.isFocused()) return;
+  if (!isAtCounter(navigation)) {
+    // Told nothing, a clerk would type it again.
+    const open = () => navigation.navigate(name, { id });
+    return toast('The bill is saved.', { label: 'Open', onPress: open });
+  }
   navigation.reset({
     index: 1,
     routes: [navigation.getState().routes[0], { name, params: { id } }],
@@ -105,11 +123,16 @@ async function askForMending(navigation, { code, message }) {
     message,
     label: 'Choose or add customer',
   });
-  if (names) navigation.navigate('ChooseCustomer');
+  if (!names) return;
+  // Naming the buyer of a paid sale must not turn it into credit.
+  bill.change({ paymentMode: paymentModeOf(bill.getState()), paidAmount: '' });
+  navigation.navigate('ChooseCustomer');
 }
 
 async function saveBill(context) {
   const { navigation, member } = context;
+  // Both of the counter's screens have a Save button.
+  if (bill.getState().saving) return;
   const decision = { askOwner: false, confirmed: [] };
   for (;;) {
     const refusal = await trySave(context, decision);

@@ -1,6 +1,7 @@
 import { billSchema, fromMilli, invalidInput, milliByProduct } from '@wholesale/rules';
 import { createBasket } from './basket';
 import { firstLineProblem, lineFor, validLines } from './basketLines';
+import { toast } from './feedback';
 
 /** The bill being typed. It has a `date` only when it is a refused draft being fixed. */
 export const bill = createBasket('bill', {
@@ -9,6 +10,13 @@ export const bill = createBasket('bill', {
   paidAmount: '',
   buyerAddress: '',
   date: null,
+});
+
+// Otherwise the next sale would take the refused bill's id, and its place.
+bill.useBasket.subscribe(({ date, lines }) => {
+  if (!date || lines.length > 0) return;
+  bill.start();
+  toast('This is now a new bill. The refused one stays in Bills.');
 });
 
 /** Credit for a named customer and cash for a walk-in, until another is chosen. */
@@ -48,8 +56,10 @@ export function repriceBill(currentLines) {
   bill.change({ lines });
 }
 
-export const chooseCustomer = (partyId) =>
-  bill.change({ partyId, paidAmount: '', buyerAddress: '' });
+/** A part payment stays, since a blank amount would mean paid in full. */
+export function chooseCustomer(partyId) {
+  if (partyId !== bill.getState().partyId) bill.change({ partyId, buyerAddress: '' });
+}
 
 /** The same goods at today's prices, under a new id. Gives the names of those no longer sold. */
 export function startBillAgain(invoice, productsById) {

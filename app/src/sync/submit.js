@@ -30,6 +30,7 @@ async function save(outbox, entry, { waitMs, isOnForm, onStored, onRefused }) {
     try {
       await onRefused?.();
       await outbox.release(op.id);
+      return { ...op, released: true };
     } catch {
       // It stays in the queue as a refused draft.
     }
@@ -42,7 +43,7 @@ async function save(outbox, entry, { waitMs, isOnForm, onStored, onRefused }) {
  * answered, and the operation comes back as it stands: landed, refused or still pending. It rejects
  * only when nothing was stored. A second tap meanwhile shares the first one's result.
  *
- * One that is refused at its first try while `isOnForm()` leaves the queue, to be mended there. Any
+ * One that is refused at its first try while `isOnForm()` is `released`, to be mended there. Any
  * other refused one stays, since its goods may have left the shop. `onStored` and `onRefused` let the
  * form drop and restore its own stored copy, so that a kill at any step leaves the bill somewhere.
  */

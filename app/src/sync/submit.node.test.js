@@ -32,7 +32,7 @@ test('a bill refused at once is back in its form before it leaves the queue', as
   const step = (name) => () => steps.push([name, phone.storage.items.size]);
   const form = { ...onForm, onStored: step('dropped'), onRefused: step('restored') };
   const [op] = await Promise.all([phone.save(bill, form), phone.save(bill, form)]);
-  assert.equal(op.refusal.code, 'negative_stock');
+  assert.deepEqual([op.refusal.code, op.released], ['negative_stock', true]);
   assert.deepEqual(steps, [
     ['dropped', 1],
     ['restored', 1],

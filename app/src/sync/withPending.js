@@ -20,7 +20,8 @@ function lessSold(products, drafts) {
   const sold = milliByProduct(drafts.flatMap((draft) => draft.lines));
   if (sold.size === 0) return products;
   return products.map((product) => {
-    if (!sold.has(product.id)) return product;
+    // Staff who were made a retailer may still have drafts, but no longer see stock.
+    if (!sold.has(product.id) || product.stock === undefined) return product;
     const milli = toMilli(product.stock) - sold.get(product.id);
     return {
       ...product,

@@ -7,11 +7,12 @@ import { bill, paymentModeOf } from '../../stores/bill';
 export function SaveBar(props) {
   const { run, busy } = useSaveBill();
   const mode = bill.useBasket(paymentModeOf);
+  const saving = bill.useBasket((typed) => typed.saving);
   return (
     <TotalBar
       basket={bill}
       note={PAYMENT_MODE_NAMES[mode] ?? 'Credit'}
-      main={{ label: 'Save', onPress: run, busy }}
+      main={{ label: 'Save', onPress: run, busy: busy || saving }}
       {...props}
     />
   );

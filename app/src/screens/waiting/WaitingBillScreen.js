@@ -13,6 +13,7 @@ import { rememberInvoice } from '../../hooks/invoices';
 import { useAction } from '../../hooks/useAction';
 import { useMember } from '../../hooks/useMember';
 import { decideWaitingBill, useWaitingBill } from '../../hooks/waitingBills';
+import { clock } from '../../stores/api';
 import { parseOrRefuse } from '../../stores/bill';
 import { confirm } from '../../stores/feedback';
 import { BillAgainButton } from '../invoices/IssuedInvoice';
@@ -54,7 +55,7 @@ function OwnerChoices({ navigation, bill: { id, draft, warnings }, buyerAddress 
   return (
     <>
       <Button grow label="Issue invoice" disabled={!draft} busy={issue.busy} onPress={issue.run} />
-      {warnings.some(({ kind }) => kind === 'old_date') && (
+      {(draft?.date > clock.today() || warnings.some(({ kind }) => kind === 'old_date')) && (
         <Button
           grow
           kind="secondary"
