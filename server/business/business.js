@@ -60,10 +60,10 @@ export const createBusiness = ({ db, user, now }, { id = randomUUID(), ...fields
   db.transaction().execute(async (transaction) => {
     const member = { id: randomUUID(), userId: user.id, role: 'owner', status: 'active' };
     const scope = businessScope({ db: transaction, now, businessId: id, member });
-    const defaults = { gstRates: DEFAULT_GST_RATES, lowStockAlerts: true };
+    const { gstRates = DEFAULT_GST_RATES, lowStockAlerts = true } = fields;
     const created = await transaction
       .insertInto('businesses')
-      .values({ ...toRow({ ...defaults, ...fields }), id, createdAt: now })
+      .values({ ...toRow({ ...fields, gstRates, lowStockAlerts }), id, createdAt: now })
       .onConflict((conflict) => conflict.column('id').doNothing())
       .returning('id')
       .executeTakeFirst();
