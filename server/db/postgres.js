@@ -1,7 +1,20 @@
 import { PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { isWorthKeeping, MAX_KEPT_STATEMENTS } from './statements.js';
 
 const WAIT_MS = 5000;
+
+/** PostgreSQL keeps a statement that has a name, until its connection closes. */
+class StatementKeepingClient extends pg.Client {
+  #names = new Map();
+
+  query(text, values) {
+    if (!this.#names.has(text) && this.#names.size < MAX_KEPT_STATEMENTS && isWorthKeeping(text)) {
+      this.#names.set(text, `s${this.#names.size}`);
+    }
+    return super.query({ text, values, name: this.#names.get(text) });
+  }
+}
 
 export function postgresDialect(connectionString) {
   // Every bigint and sum here is whole paise or thousandths, well inside a safe integer.
@@ -12,6 +25,7 @@ export function postgresDialect(connectionString) {
   const pool = new pg.Pool({
     connectionString,
     types,
+    Client: StatementKeepingClient,
     // Writers waiting on one business must give up before they starve the others of connections.
     connectionTimeoutMillis: WAIT_MS,
     lock_timeout: WAIT_MS,

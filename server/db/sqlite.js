@@ -1,11 +1,8 @@
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Database from 'better-sqlite3';
-import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
-
-const MAX_KEPT_STATEMENTS = 300;
-// Longer ones list many values, and seldom come again.
-const MAX_KEPT_SQL_LENGTH = 3000;
+import { CompiledQuery, sql, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+import { isWorthKeeping, MAX_KEPT_STATEMENTS } from './statements.js';
 
 class LockingDriver extends SqliteDriver {
   // A deferred write can fail half way when it meets another process's lock.
@@ -21,12 +18,11 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   }
 }
 
-/** Kysely prepares every statement afresh, which costs as much as running it. */
 class StatementKeepingDatabase extends Database {
   #statements = new Map();
 
   prepare(text) {
-    if (text.length > MAX_KEPT_SQL_LENGTH) return super.prepare(text);
+    if (!isWorthKeeping(text)) return super.prepare(text);
     if (!this.#statements.has(text)) {
       if (this.#statements.size === MAX_KEPT_STATEMENTS) this.#statements.clear();
       this.#statements.set(text, super.prepare(text));
@@ -55,3 +51,16 @@ export function sqliteDialect(path) {
     createAdapter: () => new AtomicMigrationAdapter(),
   });
 }
+
+async function pragmaIfSqlite(db, pragma) {
+  if (db.getExecutor().adapter instanceof SqliteAdapter) await pragma.execute(db);
+}
+
+/** Until then, the log still holds deleted rows. */
+export const emptyLog = (db) => pragmaIfSqlite(db, sql`pragma wal_checkpoint(truncate)`);
+
+/**
+ * Without statistics, a search reads every invoice in date order. The mask means: sample any table
+ * whose size has changed tenfold. PostgreSQL does this by itself.
+ */
+export const refreshStatistics = (db) => pragmaIfSqlite(db, sql`pragma optimize = 0x10012`);

@@ -38,7 +38,12 @@ async function registerPlugins(app, { rateLimitPerMinute }) {
     exposedHeaders: [SERVER_TIME_HEADER],
     maxAge: 3600,
   });
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    // Through a stream, a saved bill's reply would wait behind several more batches of a report.
+    syncThreshold: 32 * 1024,
+  });
   await app.register(rateLimit, {
     max: rateLimitPerMinute,
     timeWindow: 60_000,

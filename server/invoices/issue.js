@@ -7,8 +7,7 @@ import { readCustomer, touchParty } from '../parties/parties.js';
 import { postPayment } from '../payments/payments.js';
 import { readProductsOf } from '../products/read.js';
 import { takeNumber } from './numbering.js';
-import { readInvoice } from './read.js';
-import { invoiceColumns, lineColumns } from './stored-form.js';
+import { invoiceColumns, lineColumns, presentInvoice } from './stored-form.js';
 
 /** A bill with the current figures that the rules judge it by. */
 export const loadSale = async (scope, bill) => ({
@@ -48,7 +47,7 @@ export async function issueInvoice(scope, bill, createdBy = scope.member.userId)
   const numbering = await takeNumber(scope, draft.date);
   const paymentId = sale.party && toPaise(draft.payment?.amount ?? 0) > 0 ? randomUUID() : null;
 
-  await scope
+  const row = await scope
     .insert('invoices', {
       ...invoiceColumns(draft),
       ...numbering,
@@ -59,7 +58,8 @@ export async function issueInvoice(scope, bill, createdBy = scope.member.userId)
       createdBy,
       createdAt: scope.now,
     })
-    .execute();
+    .returningAll()
+    .executeTakeFirstOrThrow();
   const lines = draft.lines.map((line, index) => ({
     ...lineColumns(line),
     invoiceSerial: scope.version,
@@ -75,5 +75,5 @@ export async function issueInvoice(scope, bill, createdBy = scope.member.userId)
     byUserId: createdBy,
   });
   if (sale.party) await chargeCustomer(scope, sale.party, { ...draft, ...numbering }, paymentId);
-  return readInvoice(scope, draft.id);
+  return presentInvoice(row, lines);
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { paymentWithBill, Refusal } from '@wholesale/rules';
 import { issueInvoice } from './issue.js';
-import { findInvoice } from './read.js';
+import { readInvoice } from './read.js';
 
 /** What a repeat leaves out is taken to be what the first request settled on. */
 const agrees = (sent, stored) => (sent ?? stored) === stored;
@@ -45,27 +45,27 @@ export const awaitingOwner = (waitingBillId) =>
     waitingBillId,
   });
 
-async function requireFreeId(scope, id) {
-  const handed = await scope
-    .select('waitingBills')
-    .select('status')
-    .where('id', '=', id)
-    .executeTakeFirst();
-  if (handed?.status === 'waiting') throw awaitingOwner(id);
-  if (handed) {
-    const message = `This bill was ${handed.status}. Start a new one.`;
-    throw new Refusal('bill_retired', message, { waitingBillId: id });
-  }
+/** The status of the invoice, and of the bill handed to the owner, that have this id. */
+function usesOfId(scope, id) {
+  const statusIn = (table) => scope.select(table).select('status').where('id', '=', id);
+  return scope.db
+    .selectNoFrom([statusIn('invoices').as('issued'), statusIn('waitingBills').as('handed')])
+    .executeTakeFirstOrThrow();
 }
 
 /** A repeat gives the first invoice before any rule is applied, as the rules may refuse it by now. */
 export async function saveBill(scope, bill) {
   if (!bill.id) return issueInvoice(scope, { ...bill, id: randomUUID() });
-  const first = await findInvoice(scope, bill.id);
-  if (first) {
+  const { issued, handed } = await usesOfId(scope, bill.id);
+  if (issued) {
+    const first = await readInvoice(scope, bill.id);
     requireSameBill(bill, first);
     return first;
   }
-  await requireFreeId(scope, bill.id);
+  if (handed === 'waiting') throw awaitingOwner(bill.id);
+  if (handed) {
+    const message = `This bill was ${handed}. Start a new one.`;
+    throw new Refusal('bill_retired', message, { waitingBillId: bill.id });
+  }
   return issueInvoice(scope, bill);
 }
