@@ -1,11 +1,10 @@
 import { existsSync } from 'node:fs';
 import { invalidInput } from '@wholesale/rules';
-import { purge } from './account/purge.js';
-import { HOUR_MS } from './auth/attempts.js';
 import { codeDelivery } from './auth/delivery.js';
 import { migrate, openDatabase, sqlitePath } from './db/open.js';
 import { anyRow } from './db/rows.js';
 import { buildApp } from './http/app.js';
+import { startHousekeeping } from './maintenance/housekeeping.js';
 
 const STOP_GRACE_MS = 8000;
 
@@ -58,14 +57,9 @@ export async function startBackend(settings, options = {}) {
   const db = await openMigrated(settings.databaseUrl);
   const app = await buildApp({ db, clock, delivery, settings, logStream });
 
-  const runPurge = () =>
-    purge({ db, clock }).catch((err) => app.log.error({ err }, 'purge failed'));
-  let purging = runPurge();
-  await purging;
-  const timer = setInterval(() => (purging = runPurge()), HOUR_MS).unref();
+  const stopHousekeeping = await startHousekeeping({ db, clock }, app.log);
   app.addHook('onClose', async () => {
-    clearInterval(timer);
-    await purging;
+    await stopHousekeeping();
     await db.destroy();
   });
 

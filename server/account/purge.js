@@ -1,6 +1,6 @@
-import { SqliteAdapter, sql } from 'kysely';
 import { endAllSessions, SESSION_IDLE_MS } from '../auth/sessions.js';
 import { writeBusiness } from '../db/scope.js';
+import { emptyLog } from '../db/sqlite.js';
 import { DELETION_DELAY_MS } from './account.js';
 import { closeBusiness, removeMemberData } from './anonymise.js';
 
@@ -36,9 +36,5 @@ export async function purge({ db, clock }) {
     .where('deletionRequestedAt', '<=', now - DELETION_DELAY_MS)
     .execute();
   for (const user of due) await purgeUser({ db, clock }, user);
-
-  // Until then, SQLite's log still holds the pages as they were.
-  if (due.length > 0 && db.getExecutor().adapter instanceof SqliteAdapter) {
-    await sql`pragma wal_checkpoint(truncate)`.execute(db);
-  }
+  if (due.length > 0) await emptyLog(db);
 }

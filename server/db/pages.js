@@ -30,8 +30,12 @@ export function pager(keys, { descending = false, maxSize = MAX_PAGE_SIZE } = {}
     }
   }
 
-  /** `next(carried)` gives the cursor of the following page, or null after the last. */
-  return async function readPage(query, { limit, cursor }) {
+  /**
+   * `next(carried)` gives the cursor of the following page, or null after the last. `startAt` is
+   * the first key's value at which the list begins. As a filter of `query` it would make SQLite
+   * seek there, and not to the cursor, for every page.
+   */
+  return async function readPage(query, { limit, cursor, startAt }) {
     const size = Math.min(limit, maxSize);
     const [carried, ...after] = cursor ? readCursor(cursor) : [];
     let page = query.limit(size + 1);
@@ -39,6 +43,8 @@ export function pager(keys, { descending = false, maxSize = MAX_PAGE_SIZE } = {}
     if (cursor) {
       const key = sql`(${sql.join(columns.map((column) => sql.ref(column)))})`;
       page = page.where(key, descending ? '<' : '>', sql`(${sql.join(after)})`);
+    } else if (startAt) {
+      page = page.where(columns[0], descending ? '<=' : '>=', startAt);
     }
     const found = await page.execute();
     const rows = found.slice(0, size);

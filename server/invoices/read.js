@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { pager } from '../db/pages.js';
-import { groupRows, notFound } from '../db/rows.js';
+import { firstOr404, groupRows } from '../db/rows.js';
 import { sameBusiness } from '../db/scope.js';
 import { presentInvoice, TAX_COLUMNS } from './stored-form.js';
 
@@ -47,17 +47,9 @@ async function withLines(scope, rows) {
   return rows.map((row) => presentInvoice(row, lines.get(row.serial)));
 }
 
-export async function findInvoice(scope, id) {
-  const [invoice] = await withLines(
-    scope,
-    await invoiceRows(scope).where('invoices.id', '=', id).execute(),
-  );
-  return invoice;
-}
-
 export async function readInvoice(scope, id) {
-  const invoice = await findInvoice(scope, id);
-  if (!invoice) throw notFound('invoice');
+  const row = await firstOr404(invoiceRows(scope).where('invoices.id', '=', id), 'invoice');
+  const [invoice] = await withLines(scope, [row]);
   return invoice;
 }
 
@@ -91,7 +83,6 @@ export async function listInvoices(scope, { search, partyId, status, from, to, .
   if (partyId) query = query.where('invoices.partyId', '=', partyId);
   if (status) query = query.where('status', '=', status);
   if (from) query = query.where('invoices.date', '>=', from);
-  if (to) query = query.where('invoices.date', '<=', to);
-  const { rows, next } = await newestFirst(query, page);
+  const { rows, next } = await newestFirst(query, { ...page, startAt: to });
   return { items: await withLines(scope, rows), next: next() };
 }

@@ -5,11 +5,11 @@ import { pager } from '../db/pages.js';
  * Reads rows a batch at a time. SQLite blocks the process while it reads, so between batches any
  * bill that is waiting gets its turn.
  */
-export async function* inBatches(query, keys, limit) {
+export async function* inBatches(query, keys, limit, startAt) {
   const readPage = pager(keys, { maxSize: limit });
   let cursor = null;
   do {
-    const { rows, next } = await readPage(query, { limit, cursor });
+    const { rows, next } = await readPage(query, { limit, cursor, startAt });
     if (rows.length > 0) yield rows;
     cursor = next();
     await setImmediate();
@@ -18,9 +18,10 @@ export async function* inBatches(query, keys, limit) {
 
 export const invoiceBatches = (query, { from, to }, limit) =>
   inBatches(
-    query.select(['date', 'serial']).where('date', '>=', from).where('date', '<=', to),
+    query.select(['date', 'serial']).where('date', '<=', to),
     { date: 'text', serial: 'whole' },
     limit,
+    from,
   );
 
 /** Adds a row's `columns` to the totals kept under `key`. */

@@ -3,7 +3,7 @@ import { sums } from '../db/rows.js';
 import { TAX_COLUMNS } from '../invoices/stored-form.js';
 import { accumulate, invoiceBatches } from './batches.js';
 
-const BATCH_SIZE = 2000;
+const BATCH_SIZE = 4000;
 const TOP_PRODUCT_COUNT = 50;
 
 const liveInvoices = (scope) => scope.select('invoices').where('status', '=', 'active');

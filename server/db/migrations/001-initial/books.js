@@ -55,7 +55,8 @@ create table stock_movements (
   at bigint not null,
   reversed_at bigint,
   fingerprint text,
-  primary key (business_id, product_id, serial),
+  -- The last two columns let the stock on a past date be added up from the index alone.
+  primary key (business_id, product_id, serial, date, qty_milli),
   foreign key (business_id, product_id) references products
 );
 create unique index stock_movements_by_id on stock_movements (business_id, id)
