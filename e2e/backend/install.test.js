@@ -12,7 +12,10 @@ import { deploy } from './support/deployment.js';
 
 const CHECKOUT = fileURLToPath(new URL('../..', import.meta.url));
 
-const npm = async (cwd, ...args) => (await promisify(execFile)('npm', args, { cwd })).stdout;
+// Where SQLite has to be compiled, optimising it would be most of this test's time.
+const env = { ...process.env, CFLAGS: '-O0', CXXFLAGS: '-O0' };
+
+const npm = async (cwd, ...args) => (await promisify(execFile)('npm', args, { cwd, env })).stdout;
 
 const manifestOf = async (folder) =>
   JSON.parse(await readFile(path.join(CHECKOUT, folder, 'package.json')));
