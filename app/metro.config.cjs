@@ -7,4 +7,10 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// Paper bundles this 1.3 MB font whenever it is installed, even if it is given other icons.
+const MATERIAL_ICONS = /vector-icons\/MaterialCommunityIcons$/;
+const OWN_ICONS = require.resolve('./src/config/PaperIcon.js');
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(context, MATERIAL_ICONS.test(name) ? OWN_ICONS : name, platform);
+
 module.exports = config;
