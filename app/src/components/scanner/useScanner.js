@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { haptics } from '../../services/haptics';
 import { createScanGate } from '../../services/scanGate';
@@ -8,11 +8,14 @@ import { IconButton } from '../Button';
 import { Strip } from '../Notice';
 import { BarcodeCamera, useCameraAccess } from './BarcodeCamera';
 
+const NO_CAMERA = { tone: 'bad', message: 'The camera did not start. Type the code instead.' };
+
 function ScanPanel({ onScan, close }) {
-  const [isDeliberate] = useState(createScanGate);
+  const [gate] = useState(createScanGate);
+  useEffect(() => gate.start(), [gate]);
   const [outcome, setOutcome] = useState({ message: 'Point the camera at a barcode.' });
   function onCode(code) {
-    if (!isDeliberate(code, Date.now())) return;
+    if (!gate.isDeliberate(code)) return;
     const result = onScan(code);
     (result?.tone === 'bad' ? haptics.warning : haptics.success)();
     if (result) setOutcome(result);
@@ -22,7 +25,11 @@ function ScanPanel({ onScan, close }) {
   const inView = useIsFocused();
   return (
     <View aria-live="polite">
-      <View style={styles.camera}>{inView && <BarcodeCamera onCode={onCode} />}</View>
+      <View style={styles.camera}>
+        {inView && (
+          <BarcodeCamera onCode={onCode} onFailure={() => setOutcome(NO_CAMERA)} onBack={close} />
+        )}
+      </View>
       <Strip tone={outcome.tone}>{outcome.message}</Strip>
     </View>
   );
