@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout, space } from '../styles/theme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './Button';
 import { OfflineStrip, SlowSpinner } from './SyncStatus';
 import { Text } from './Text';
@@ -35,9 +36,7 @@ export function Screen({ title, actions, children }) {
         {actions}
       </View>
       <OfflineStrip />
-      <KeyboardAvoidingView behavior="padding" style={styles.page}>
-        {children}
-      </KeyboardAvoidingView>
+      <AboveKeyboard style={styles.page}>{children}</AboveKeyboard>
     </View>
   );
 }
