@@ -3,29 +3,36 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 const folder = () => new Directory(Paths.document, 'offline');
-const fileOf = (key) => new File(folder(), key);
+
+/** The settled copy, and the place where its replacement is written. */
+const filesOf = (key) => [key, `${key}.next`].map((name) => new File(folder(), name));
+
+function deleteIfPresent(file) {
+  if (file.exists) file.delete();
+}
 
 export const cacheStorage = {
+  /** A move first deletes its target, so a kill can leave only the replacement. */
   async getItem(key) {
-    const file = fileOf(key);
-    return file.exists ? file.text() : null;
+    const file = filesOf(key).find(({ exists }) => exists);
+    return file ? file.text() : null;
   },
-  /** Written beside the old copy and moved over it, so that a kill leaves one of them whole. */
   async setItem(key, text) {
+    const [settled, next] = filesOf(key);
     folder().create({ idempotent: true });
-    const partial = fileOf(`${key}.partial`);
-    partial.create({ overwrite: true });
-    partial.write(text);
-    await partial.move(fileOf(key), { overwrite: true });
+    try {
+      next.create({ overwrite: true });
+      next.write(text);
+    } catch (error) {
+      // On a full phone, half a catalogue would take the room that unsent bills need.
+      deleteIfPresent(next);
+      throw error;
+    }
+    await next.move(settled, { overwrite: true });
   },
-  async removeItem(key) {
-    const file = fileOf(key);
-    if (file.exists) file.delete();
+  removeItem: async (key) => filesOf(key).forEach(deleteIfPresent),
+  async getAllKeys() {
+    const files = folder().exists ? folder().list() : [];
+    return files.map((file) => file.name);
   },
-  getAllKeys: async () =>
-    folder().exists
-      ? folder()
-          .list()
-          .map((file) => file.name)
-      : [],
 };
