@@ -7,20 +7,25 @@ let reporting = false;
 const routeOf = (path) =>
   path.replace(/\?.*/, '').replace(/^(\/[^/]+)\/[^/]*[\dA-Z][^/]*/, '$1/:id');
 
+// Sentry takes any later line of a message that has a slash in it for a frame of the stack.
+const isCode = (frame) => frame.colno !== undefined;
+
 const withoutText = ({ type, mechanism, stacktrace }) => ({
   type,
   mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
-  stacktrace,
+  stacktrace: stacktrace && { frames: stacktrace.frames?.filter(isCode) },
 });
 
 /**
  * Rebuilds an event from the fields that are known to be safe. An error's message is left out, as
  * it can quote a name, an amount or a GSTIN: its type and stack say where to look.
  */
-function safeEvent({ event_id, timestamp, platform, level, release, sdk, exception, breadcrumbs }) {
-  const values = exception?.values?.map(withoutText);
+function safeEvent(event) {
+  const values = event.exception?.values?.map(withoutText);
   if (!values) return null;
-  return { event_id, timestamp, platform, level, release, sdk, exception: { values }, breadcrumbs };
+  const { event_id, timestamp, platform, level, release, environment, sdk, breadcrumbs } = event;
+  const facts = { event_id, timestamp, platform, level, release, environment, sdk };
+  return { ...facts, exception: { values }, breadcrumbs };
 }
 
 export function startCrashReports({ dsn, release }) {
