@@ -38,7 +38,7 @@ function Calendar({ label, value, onChange, onClose }) {
       onChange={choose}
       onConfirm={choose}
       onDismiss={onClose}
-      inputEnabled={false}
+      allowEditing={false}
     />
   );
 }

@@ -2,7 +2,6 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 
 // Those of the date picker's icons that the two sets name differently.
 const IONICON_NAMES = {
-  'calendar-blank': 'calendar-outline',
   'chevron-left': 'chevron-back',
   'chevron-right': 'chevron-forward',
   'menu-down': 'caret-down',
