@@ -1,0 +1,1 @@
+export const { backend, fetch: nodeFetch, generateSample, openStockedShop } = globalThis.outside;
