@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 import { colors, layout, radius, size, space, tones } from '../styles/theme';
 import { Icon } from './Icon';
@@ -6,13 +6,15 @@ import { Touchable } from './Touchable';
 
 const MODES = { primary: 'contained', secondary: 'outlined', quiet: 'text' };
 
+// Paper's own spinner has no name for a screen reader.
+const Spinner = ({ color }) => <ActivityIndicator color={color} aria-label="Working" />;
+
 export function Button({ label, kind = 'primary', icon, danger, busy, disabled, grow, onPress }) {
   const colour = danger && { [kind === 'primary' ? 'buttonColor' : 'textColor']: tones.bad.text };
   return (
     <PaperButton
       mode={MODES[kind]}
-      icon={icon && (({ color }) => <Icon name={icon} size={18} color={color} />)}
-      loading={busy}
+      icon={busy ? Spinner : icon && (({ color }) => <Icon name={icon} size={18} color={color} />)}
       disabled={disabled}
       accessibilityLabel={label}
       onPress={() => onPress()}

@@ -101,7 +101,6 @@ export function InvoiceDocument({ invoice, above, below }) {
         <Figures>{figureRows(doc.facts)}</Figures>
         <Rule />
         <Party label="Billed to" party={doc.buyer} />
-        <Party label="From" party={doc.seller} />
       </Card>
     </>
   );
@@ -112,13 +111,12 @@ export function InvoiceDocument({ invoice, above, below }) {
         {doc.payment.length > 0 && <Figures>{figureRows(doc.payment)}</Figures>}
       </TotalsCard>
       {hsnSummary && <HsnSummary {...hsnSummary} />}
-      {(upi ?? bankDetails ?? terms) && (
-        <Card>
-          {upi && <UpiCode {...upi} />}
-          <Paragraph label="Bank details" text={bankDetails} />
-          <Paragraph label="Terms" text={terms} />
-        </Card>
-      )}
+      <Card>
+        {upi && <UpiCode {...upi} />}
+        <Party label="From" party={doc.seller} />
+        <Paragraph label="Bank details" text={bankDetails} />
+        <Paragraph label="Terms" text={terms} />
+      </Card>
       {below}
     </>
   );

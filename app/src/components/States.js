@@ -20,7 +20,11 @@ export const Empty = ({ icon, title, message, action }) => (
     </View>
     <Heading style={styles.text}>{title}</Heading>
     {message && <Text style={[styles.text, styles.message]}>{message}</Text>}
-    {action && <Button {...action} />}
+    {action && (
+      <View style={styles.action}>
+        <Button {...action} />
+      </View>
+    )}
   </View>
 );
 
@@ -53,5 +57,6 @@ const styles = StyleSheet.create({
   state: { flexGrow: 1, padding: space.xl, gap: space.md },
   disc: { width: 64, height: 64, borderRadius: radius.pill, backgroundColor: colors.accentTint },
   text: { textAlign: 'center', maxWidth: 320 },
+  action: { minWidth: 200 },
   message: { color: colors.muted },
 });

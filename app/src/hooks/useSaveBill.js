@@ -10,7 +10,7 @@ import {
 import { haptics } from '../services/haptics';
 import { BOOKS_KEY } from '../services/offlineCache';
 import { clock } from '../stores/api';
-import { bill, repriceBill, requestOfBill } from '../stores/bill';
+import { bill, paymentModeOf, repriceBill, requestOfBill } from '../stores/bill';
 import { isOnline } from '../stores/connection';
 import { confirm, tell, toast } from '../stores/feedback';
 import { usePending } from '../stores/pending';

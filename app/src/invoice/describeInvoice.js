@@ -80,7 +80,7 @@ export function describeInvoice(invoice) {
   const number = invoice.number ?? 'pending';
   const date = formatDate(invoice.date);
   return {
-    title: invoice.title,
+    title: invoice.number ? invoice.title : 'Draft Bill',
     number,
     date,
     fileName: `${invoice.number?.replace(/\//g, '-') ?? `Draft-${invoice.date}`}.pdf`,

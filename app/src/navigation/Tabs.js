@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
+import { plural } from '../components/Text';
 import { useAlertCount, useUnseenOrderNews } from '../hooks/alerts';
 import { useDrafts } from '../hooks/pending';
 import { useMember } from '../hooks/useMember';
@@ -22,7 +23,7 @@ const tab = (name, getComponent, icon, badge, listeners) => (
     getComponent={getComponent}
     listeners={listeners}
     options={{
-      tabBarAccessibilityLabel: badge ? `${name}, ${badge} new` : name,
+      tabBarAccessibilityLabel: badge ? plural(badge, `${name} alert`) : name,
       tabBarBadge: badge || undefined,
       tabBarIcon: ({ focused, color }) => (
         <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />

@@ -22,7 +22,9 @@ function queriesToKeep(queryClient, part) {
     .findAll({ predicate: (query) => partOf(query) === part && query.state.data !== undefined })
     .filter((query) => !query.meta?.transient)
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
-  return new Set(newestFirst.slice(0, RECENT_QUERY_COUNT));
+  // Only records and pages pile up. The business and its categories are needed to bill at all.
+  const isKept = ({ queryKey }, rank) => queryKey.length === 1 || rank < RECENT_QUERY_COUNT;
+  return new Set(newestFirst.filter(isKept));
 }
 
 function openPart({ queryClient, storage, name, onWriteError, isOpen }, part) {

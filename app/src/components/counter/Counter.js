@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { haptics } from '../../services/haptics';
@@ -14,7 +15,7 @@ import { QuantityBar } from './QuantityBar';
 const NO_MATCH = <NoMatch message="No product has this name, SKU or barcode." />;
 
 /**
- * Search, tiles and a quantity, filling a basket. A `clerk` starts with the cursor in search, can
+ * Search, tiles and a quantity, filling a basket. A `clerk` arrives with the cursor in search, can
  * scan, and can pick what is out of stock.
  */
 export function Counter({ basket, products: all, clerk, empty }) {
@@ -22,6 +23,14 @@ export function Counter({ basket, products: all, clerk, empty }) {
   const [search, setSearch] = useState('');
   const [categoryId, setCategoryId] = useState(null);
   const [pick, setPick] = useState(null);
+
+  useFocusEffect(
+    useCallback(() => {
+      // A screen that is being returned to cannot take the cursor until it is drawn.
+      const frame = requestAnimationFrame(() => clerk && searchInput.current?.focus());
+      return () => cancelAnimationFrame(frame);
+    }, [clerk]),
+  );
 
   const products = useMemo(() => all.filter((product) => product.active), [all]);
   // A search looks through every category.
@@ -81,7 +90,6 @@ export function Counter({ basket, products: all, clerk, empty }) {
           onChangeText={type}
           onSubmitEditing={submitSearch}
           blurOnSubmit={false}
-          autoFocus={clerk}
         >
           {clerk && scanner.button}
         </SearchBar>

@@ -35,13 +35,15 @@ export const LineCard = memo(function LineCard({
       <View style={layout.rowTop}>
         <View style={layout.grow}>
           <Text kind="strong">{name}</Text>
-          <Text kind="caption" figures>
-            {showsRate ? `${price} + ${gstRate}% GST` : price}
-          </Text>
+          <View style={[layout.wrap, styles.figures]}>
+            <Text kind="caption" figures>
+              {showsRate ? `${price} + ${gstRate}% GST` : price}
+            </Text>
+            <Text kind="strong" figures>
+              {value ? formatPaise(taxableValuePaise(value)) : '–'}
+            </Text>
+          </View>
         </View>
-        <Text kind="strong" figures>
-          {value ? formatPaise(taxableValuePaise(value)) : '–'}
-        </Text>
         <IconButton
           icon="trash-outline"
           label={`Remove ${name}`}
@@ -66,6 +68,7 @@ export const LineCard = memo(function LineCard({
 
 const styles = StyleSheet.create({
   card: { padding: space.md, gap: space.sm },
+  figures: { justifyContent: 'space-between', rowGap: 0 },
   controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: 6 },
   discount: { flexGrow: 1, flexBasis: 52, maxWidth: 100 },
   price: { flexGrow: 2, flexBasis: 80, maxWidth: 140 },

@@ -1,4 +1,4 @@
-import { attempt, formatPaise, PAYMENT_MODE_NAMES, toPaise } from '@wholesale/rules';
+import { attempt, formatAmount, formatPaise, PAYMENT_MODE_NAMES, toPaise } from '@wholesale/rules';
 import { paymentModeOf } from '../../stores/bill';
 import { Card } from '../Card';
 import { Input } from '../form/Input';
@@ -42,7 +42,7 @@ export function PaymentCard({ typed, total, onChange }) {
         <Input
           label="Amount paid ₹"
           keys="decimal"
-          placeholder={total}
+          placeholder={total && formatAmount(total)}
           value={typed.paidAmount}
           onChangeText={(paidAmount) => onChange({ paidAmount })}
           {...describePaid(typed.paidAmount, total)}

@@ -14,9 +14,10 @@ export const ProductTile = memo(function ProductTile({ product, useBasket, onPic
   const soldOut = stock === undefined && availability === 'out';
   const supply = stock === undefined ? label : formatQty(stock, unit);
   const price = formatRupees(wholesalePrice);
+  const perUnit = stock === undefined ? `/${unit}` : '';
   return (
     <Touchable
-      aria-label={`Add ${name}, ${price} per ${unit}, ${supply}${qty ? `, ${qty} added` : ''}`}
+      aria-label={`Add ${name}, ${price}${perUnit}, ${supply}${qty ? `, ${qty} added` : ''}`}
       disabled={soldOut}
       onPress={() => onPick(product)}
       style={[
@@ -32,9 +33,9 @@ export const ProductTile = memo(function ProductTile({ product, useBasket, onPic
       <View style={styles.foot}>
         <Text kind="strong" tone="accent" figures>
           {price}
-          {stock === undefined && (
+          {perUnit !== '' && (
             <Text kind="caption" tone="neutral">
-              /{unit}
+              {perUnit}
             </Text>
           )}
         </Text>

@@ -20,7 +20,7 @@ export function GstinAndState() {
         label="GSTIN"
         optional
         keys="code"
-        placeholder="27ABCDE1234F1Z0"
+        placeholder="e.g. 27ABCDE1234F1Z0"
         onTyped={followGstin}
       />
       <PickerField name="stateCode" label="State" options={STATES} />

@@ -46,7 +46,9 @@ export function DeleteAccountScreen() {
     <Screen title="Delete account">
       <Body>
         <Card>
-          <Text>You are signed out everywhere. Sign in within 14 days to change your mind.</Text>
+          <Text>
+            A request signs you out on every phone. Sign in within 14 days to change your mind.
+          </Text>
           <Text>
             After that your phone number or email, name, devices and memberships are removed.
             Invoices stay, as tax law requires, with no link to you.

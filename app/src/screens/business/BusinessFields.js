@@ -22,17 +22,10 @@ const REGISTRATION = [
 ];
 
 /** With no GSTIN the question must be answered. With one, an earlier answer is moot. */
-export const profileSchema = z.preprocess((typed, context) => {
-  if (typed.gstin.trim()) return { ...typed, chargesGst: true };
-  if (typed.chargesGst === '') {
-    context.addIssue({
-      code: 'custom',
-      path: ['chargesGst'],
-      message: 'Choose one, or enter your GSTIN.',
-    });
-  }
-  return typed;
-}, newBusinessSchema);
+export const profileSchema = z.preprocess(
+  (typed) => (typed.gstin.trim() ? { ...typed, chargesGst: true } : typed),
+  newBusinessSchema.and(z.object({ chargesGst: z.boolean('Choose one, or enter your GSTIN.') })),
+);
 
 export function BusinessFields({ canSetNextNumber }) {
   const [gstin, prefix, next] = useWatch({ name: ['gstin', 'invoicePrefix', 'nextInvoiceNo'] });

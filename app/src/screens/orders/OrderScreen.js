@@ -1,13 +1,14 @@
 import { formatPaise, formatQty, formatRupees, taxableValuePaise, toMilli } from '@wholesale/rules';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Card, Figure, Rule } from '../../components/Card';
+import { Card, Figure } from '../../components/Card';
 import { QuantityStepper } from '../../components/counter/QuantityStepper';
 import { List } from '../../components/List';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
+import { capitalised } from '../../components/Text';
 import { useOrder } from '../../hooks/orders';
 import { useMember } from '../../hooks/useMember';
 import { steppedQty } from '../../stores/basketLines';
@@ -49,15 +50,21 @@ function Order({ navigation, order }) {
   const [lowered, setLowered] = useState({});
   const { status, note, rejectReason, invoiceId, invoiceNumber, billed } = order;
   const accepts = status === 'placed' && can('decideOrder');
+  // A retailer comes to track the order, and a wholesaler to work through its lines.
+  const timeline = (
+    <Card>
+      <Timeline order={order} />
+    </Card>
+  );
   const header = (
     <>
       {rejectReason && <Notice tone="bad" title="Rejected" message={rejectReason} />}
       <Card title={can('fulfilOrder') ? order.retailerName : undefined}>
         <Figure strong label="Total with GST" value={formatRupees(order.total)} tone="accent" />
+        <Figure label="Status" value={capitalised(status)} />
         {notBilled(order) && <Figure label="Invoice" value={notBilled(order)} tone="warn" />}
-        <Rule />
-        <Timeline order={order} />
       </Card>
+      {!can('fulfilOrder') && timeline}
       {invoiceId && (
         <Row
           icon="receipt-outline"
@@ -89,6 +96,7 @@ function Order({ navigation, order }) {
         items={[...order.lines, ...order.droppedLines]}
         keyOf={(line) => line.productId}
         header={header}
+        footer={can('fulfilOrder') && timeline}
         renderItem={renderLine}
       />
       <OrderActions order={order} lowered={lowered} />
