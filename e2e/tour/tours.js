@@ -1,8 +1,7 @@
 // Each tour opens every screen that one kind of user can reach, and calls `stop(name)` on it. None
 // depends on what another one saves.
+import { setUpBusiness, starting } from '../support/steps.js';
 import { LONG_CUSTOMER, LONG_PRODUCT } from './stage.js';
-
-const starting = (words) => new RegExp(`^${words}`);
 
 function guide(phone, stop) {
   const open = async (control, name) => {
@@ -32,12 +31,7 @@ async function newcomer(phone, stop, { world, inviteCode }) {
   });
   await open(/^Start a business/, 'setup');
   await open('Start billing', 'setup-errors');
-  await phone.fill('Business name', 'Bharat Bulk');
-  await phone.fill('GSTIN', '27ABCDE1234F1Z0');
-  await phone.fill('Address', 'Market Yard, Pune');
-  await phone.fill('Invoice prefix', 'BB');
-  await phone.tap('Start billing');
-  await phone.sees("Today's sales");
+  await setUpBusiness(phone);
   await stop('empty-dashboard');
   await visit('New bill', 'empty-bill');
   await visit('Products', 'empty-products', () => visit('Add product', 'new-product'));
@@ -79,12 +73,12 @@ async function owner(phone, stop) {
   });
   await open('Dates', 'bills-dates');
 
-  await open(/^Orders,/, 'orders');
+  await open(/Orders alert/, 'orders');
   await visit(/Order 4/, 'order', () => visit('Reject', 'reject'));
   await phone.tap('Accepted');
   await visit(/Order 2/, 'accepted-order', () => visit('Convert to invoice', 'convert'));
 
-  await open(/^More/, 'more');
+  await open(/More alert/, 'more');
   await visit(/^Products/, 'products', () =>
     visit(starting(LONG_PRODUCT), 'product', async () => {
       await visit('Edit product', 'edit-product');
@@ -117,7 +111,7 @@ async function owner(phone, stop) {
 async function staff(phone, stop) {
   const { open, visit } = guide(phone, stop);
   await stop('dashboard');
-  await open(/^More/, 'more');
+  await open(/More alert/, 'more');
   await open('Bills', 'bills');
   await visit(/Waiting for owner/, 'waiting-bill');
   await phone.setOffline(true);
