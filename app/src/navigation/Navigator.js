@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { Platform } from 'react-native';
 import { colors, layout } from '../styles/theme';
 
 const Stack = createStackNavigator();
@@ -13,7 +14,12 @@ const THEME = {
     border: colors.border,
   },
 };
-const OPTIONS = { headerShown: false, cardStyle: layout.grow };
+const OPTIONS = {
+  headerShown: false,
+  cardStyle: layout.grow,
+  // A browser gives a detached screen's rows no height, and its list then draws every one.
+  detachPreviousScreen: Platform.OS !== 'web',
+};
 const DOCUMENT_TITLE = { formatter: () => 'Wholesale Billing' };
 
 /** One stack, which opens on the first of `screens`. */

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { pushService } from '../hooks/alerts';
 import { haptics } from '../services/haptics';
-import { toast } from '../stores/feedback';
+import { dropNews, toastNews } from '../stores/feedback';
 
 const order = (id) => ['Order', { id }];
 const waitingBill = (id) => ['WaitingBill', { id }];
@@ -22,11 +22,13 @@ export function useAlertBanners(navigationRef) {
     () =>
       pushService.onNotification(({ kind, message, refId }) => {
         haptics.tick();
-        toast(message, {
+        toastNews(message, {
           label: 'Open',
           onPress: () => navigationRef.navigate(...DESTINATIONS[kind](refId)),
         });
       }),
     [navigationRef],
   );
+  // News of a business must not outlast signing out of it.
+  useEffect(() => dropNews, []);
 }

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export const useFeedback = create(() => ({ toast: null, question: null }));
+export const useFeedback = create(() => ({ toast: null, news: null, question: null }));
 
 let toastCount = 0;
 
@@ -10,7 +10,19 @@ export function toast(message, action) {
   useFeedback.setState({ toast: { key: toastCount, message, action } });
 }
 
-export const dismissToast = () => useFeedback.setState({ toast: null });
+/** A toast that waits for the one on screen, which may be telling of a failed save. */
+export function toastNews(...news) {
+  if (useFeedback.getState().toast) useFeedback.setState({ news });
+  else toast(...news);
+}
+
+export const dropNews = () => useFeedback.setState({ news: null });
+
+export function dismissToast() {
+  const { news } = useFeedback.getState();
+  useFeedback.setState({ toast: null, news: null });
+  if (news) toast(...news);
+}
 
 /**
  * Shows the app's one dialog. Resolves with the `value` of the chosen `{ label, value, danger? }`,
