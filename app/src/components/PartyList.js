@@ -37,10 +37,8 @@ export function PartyList({ filter, onPress, header, empty, autoFocus, children 
   const { query, books } = useBooks({ poll: true });
   const [search, setSearch] = useState('');
   const all = books?.parties;
-  const parties = useMemo(
-    () => searchParties(all?.filter(filter) ?? [], search),
-    [all, filter, search],
-  );
+  const narrowed = useMemo(() => all?.filter(filter) ?? [], [all, filter]);
+  const parties = useMemo(() => searchParties(narrowed, search), [narrowed, search]);
   return (
     <>
       <Toolbar>

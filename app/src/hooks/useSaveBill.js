@@ -13,10 +13,9 @@ import { clock } from '../stores/api';
 import { bill, paymentModeOf, repriceBill, requestOfBill } from '../stores/bill';
 import { isOnline } from '../stores/connection';
 import { confirm, tell, toast } from '../stores/feedback';
-import { usePending } from '../stores/pending';
 import { idIsTaken } from '../sync/pendingOp';
 import { askAboutRefusal, hasWayPast } from './askAboutRefusal';
-import { booksAsShown } from './books';
+import { currentBooks } from './books';
 import { businessQuery } from './business';
 import { releaseDraft, submitFromForm } from './pending';
 import { useAction } from './useAction';
@@ -34,11 +33,7 @@ function checkedEntry({ queryClient, member }, { askOwner, confirmed }) {
   const today = clock.today();
   const typed = bill.getState();
   const request = { ...requestOfBill(typed, today), confirm: askOwner ? undefined : confirmed };
-  const books = booksAsShown(
-    queryClient.getQueryData(BOOKS_KEY),
-    usePending.getState().ops,
-    businessId,
-  );
+  const books = currentBooks(queryClient, businessId);
 
   const party = request.partyId ? books.partiesById.get(request.partyId) : null;
   if (party === undefined) throw invalidInput('Choose the customer again.');

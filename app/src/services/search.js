@@ -1,4 +1,5 @@
 import { barcodeKey, skuKey } from '@wholesale/rules';
+import { oncePer } from './oncePer.js';
 
 const wordsOf = (typed) =>
   typed
@@ -6,23 +7,32 @@ const wordsOf = (typed) =>
     .split(/[\s,]+/)
     .filter(Boolean);
 
-/** Each record is prepared once, however many keystrokes and polls it lives through. */
+function hasAll(text, words) {
+  for (let index = 0; index < words.length; index += 1) {
+    if (!text.includes(words[index])) return false;
+  }
+  return true;
+}
+
+/** A record is prepared once however many polls it lives through, and a list once for all keystrokes. */
 function searchOver(codesOf) {
-  const prepared = new WeakMap();
-  function prepare(record) {
+  const entryOf = oncePer((record) => {
     const spaced = record.name.toLowerCase();
     // Also run together, so that "5kg" finds "5 kg".
-    const name = `${spaced} ${spaced.replace(/\s/g, '')}`;
+    const names = [spaced, spaced.replace(/\s/g, '')];
     const codes = codesOf(record).filter(Boolean);
-    const entry = { name, codes, all: `${name} ${codes.join(' ')}` };
-    prepared.set(record, entry);
-    return entry;
-  }
-  const entryOf = (record) => prepared.get(record) ?? prepare(record);
+    return { record, codes, name: names.join(' '), all: names.concat(codes).join(' ') };
+  });
+  const indexOf = oncePer((records) => {
+    const entries = records.map(entryOf);
+    const byCode = new Map();
+    entries.forEach(({ record, codes }) => codes.forEach((code) => byCode.set(code, record)));
+    return { entries, byCode };
+  });
 
   function findExact(records, typed) {
-    const keys = [skuKey(typed), barcodeKey(typed)];
-    return records.find((record) => entryOf(record).codes.some((code) => keys.includes(code)));
+    const { byCode } = indexOf(records);
+    return byCode.get(skuKey(typed)) ?? byCode.get(barcodeKey(typed));
   }
 
   /** Partial words in any order. An exact code comes first, then names that start with one. */
@@ -31,12 +41,11 @@ function searchOver(codesOf) {
     if (words.length === 0) return records;
     const exact = findExact(records, typed);
     const [leading, named, coded] = [[], [], []];
-    for (const record of records) {
-      const { name, all } = entryOf(record);
-      if (record === exact || !words.every((word) => all.includes(word))) continue;
-      if (!words.every((word) => name.includes(word))) coded.push(record);
+    indexOf(records).entries.forEach(({ record, name, all }) => {
+      if (record === exact || !hasAll(all, words)) return;
+      if (!hasAll(name, words)) coded.push(record);
       else (words.some((word) => name.startsWith(word)) ? leading : named).push(record);
-    }
+    });
     return (exact ? [exact] : []).concat(leading, named, coded);
   }
   return { search, findExact };

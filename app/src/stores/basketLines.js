@@ -1,6 +1,7 @@
 // A basket's line holds what was typed, and the price and rate that were shown for it:
 // { productId, name, unit, minOrderQty, qty, discountPct, unitPrice, gstRate }.
 import { attempt, billLineSchema, fromMilli, requireSaleQty, toMilli } from '@wholesale/rules';
+import { oncePer } from '../services/oncePer';
 
 export const lineFor = (product, typed) => ({
   productId: product.id,
@@ -28,13 +29,8 @@ function parseLine(line) {
   return refusal ? { problem: refusal.message, field: 'qty' } : { value: data };
 }
 
-const readings = new WeakMap();
-
 /** `{ value }` in the API's form, or `{ problem, field }`. A keystroke parses only its own line. */
-export function readLine(line) {
-  if (!readings.has(line)) readings.set(line, parseLine(line));
-  return readings.get(line);
-}
+export const readLine = oncePer(parseLine);
 
 export const validLines = (lines) => lines.map((line) => readLine(line).value).filter(Boolean);
 

@@ -26,14 +26,15 @@ function Products({ products, lowAtFirst, open }) {
   const [search, setSearch] = useState('');
   const [categoryId, setCategoryId] = useState(null);
   const [lowOnly, setLowOnly] = useState(lowAtFirst);
-  const shown = useMemo(
+  const narrowed = useMemo(
     () =>
-      searchProducts(products, search).filter(
+      products.filter(
         (product) =>
           (!categoryId || product.categoryId === categoryId) && (!lowOnly || isLow(product)),
       ),
-    [products, search, categoryId, lowOnly],
+    [products, categoryId, lowOnly],
   );
+  const shown = useMemo(() => searchProducts(narrowed, search), [narrowed, search]);
   /** Gives nothing, having opened the product, or the message for an unknown code. */
   function openCode(code) {
     const product = findByCode(products, code);
