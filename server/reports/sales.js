@@ -3,7 +3,9 @@ import { sums } from '../db/rows.js';
 import { TAX_COLUMNS } from '../invoices/stored-form.js';
 import { accumulate, invoiceBatches } from './batches.js';
 
-const BATCH_SIZE = 4000;
+const BATCH_SIZE = 1000;
+// Larger, because each batch of sums can bring a row for every product.
+const SUMMED_BATCH_SIZE = 4000;
 const TOP_PRODUCT_COUNT = 50;
 
 const liveInvoices = (scope) => scope.select('invoices').where('status', '=', 'active');
@@ -14,7 +16,7 @@ const totalOf = (rows, columns) =>
 /** Sums of the range's uncancelled lines, one row for each value of the `key` column. */
 async function sumLinesBy(scope, range, key, columns) {
   const totals = new Map();
-  for await (const invoices of invoiceBatches(liveInvoices(scope), range, BATCH_SIZE)) {
+  for await (const invoices of invoiceBatches(liveInvoices(scope), range, SUMMED_BATCH_SIZE)) {
     const rows = await scope
       .select('invoiceLines')
       .select(key)
