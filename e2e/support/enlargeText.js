@@ -3,8 +3,8 @@ export function enlargeText(factor) {
   const holdsText = (element) =>
     element.matches('input, textarea, select') ||
     [...element.childNodes].some((node) => node.nodeType === Node.TEXT_NODE);
-  // Icons are hidden glyphs, which a phone does not scale.
-  const sized = [...document.querySelectorAll('body :not([data-enlarged], [aria-hidden])')]
+  // Icons are glyphs too, but a phone does not scale them.
+  const sized = [...document.querySelectorAll('body :not([data-enlarged], [style*="ionicons"])')]
     .filter(holdsText)
     .map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);

@@ -90,10 +90,8 @@ export function InvoiceDocument({ invoice, above, below }) {
         />
       )}
       <Card>
-        <View style={layout.rowTop}>
-          <Text kind="heading" style={layout.grow}>
-            {doc.title}
-          </Text>
+        <View style={layout.apart}>
+          <Text kind="heading">{doc.title}</Text>
           <Text kind="title" tone="accent" figures>
             {doc.total.value}
           </Text>

@@ -5,7 +5,10 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A list's card: a title over details, and at the right a value over a badge or a note. */
+/**
+ * A list's card: a title over details, and at the right a value over a badge or a note. A long title
+ * is cut only if the row opens something.
+ */
 export function Row({ icon, title, details, value, valueTone, note, badge, onPress, children }) {
   const Frame = onPress ? Touchable : View;
   return (
@@ -13,7 +16,7 @@ export function Row({ icon, title, details, value, valueTone, note, badge, onPre
       <View style={[layout.row, styles.content]}>
         {icon && <Icon name={icon} color={colors.accent} />}
         <View style={layout.grow}>
-          <Text kind="strong" numberOfLines={2}>
+          <Text kind="strong" numberOfLines={onPress ? 3 : undefined}>
             {title}
           </Text>
           {[details]

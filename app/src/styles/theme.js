@@ -55,6 +55,14 @@ export const layout = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   rowTop: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  // Two things at the ends of a line, or on two lines if they do not fit.
+  apart: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
   stack: { gap: space.md },
   end: { alignItems: 'flex-end', gap: 2 },
   centred: { alignItems: 'center', justifyContent: 'center' },

@@ -35,7 +35,7 @@ export const LineCard = memo(function LineCard({
       <View style={layout.rowTop}>
         <View style={layout.grow}>
           <Text kind="strong">{name}</Text>
-          <View style={[layout.wrap, styles.figures]}>
+          <View style={layout.apart}>
             <Text kind="caption" figures>
               {showsRate ? `${price} + ${gstRate}% GST` : price}
             </Text>
@@ -68,9 +68,8 @@ export const LineCard = memo(function LineCard({
 
 const styles = StyleSheet.create({
   card: { padding: space.md, gap: space.sm },
-  figures: { justifyContent: 'space-between', rowGap: 0 },
   controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: 6 },
-  discount: { flexGrow: 1, flexBasis: 52, maxWidth: 100 },
-  price: { flexGrow: 2, flexBasis: 80, maxWidth: 140 },
+  discount: { flexGrow: 1, minWidth: 52, maxWidth: 100 },
+  price: { flexGrow: 2, minWidth: 72, maxWidth: 180 },
   remove: { margin: -space.sm - 2 },
 });

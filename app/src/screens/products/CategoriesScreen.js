@@ -11,7 +11,7 @@ export function CategoriesScreen({ navigation }) {
   const categories = useCategories();
   const { query, books } = useBooks();
   const add = {
-    label: 'Add category',
+    label: 'Add',
     icon: 'add',
     onPress: () => navigation.navigate('CategoryEdit'),
   };
