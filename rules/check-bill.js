@@ -4,7 +4,7 @@ import { draftInvoice, requireFittingPayment } from './draft-invoice.js';
 import { formatRupees, toPaise } from './money.js';
 import { can } from './permissions.js';
 import { requireSaleQty, requireUnitDecimals } from './quantity.js';
-import { Refusal } from './refusal.js';
+import { invalidInput, Refusal } from './refusal.js';
 import { DEFAULT_GST_RATES, requireAllowedRate } from './tax.js';
 
 // Rule 46 of the CGST Rules.
@@ -73,7 +73,13 @@ export function checkBill(sale) {
   const invoice = draftInvoice(sale);
   requireNotFuture(invoice.date, today);
   const requireQty = fromOrder ? requireUnitDecimals : requireSaleQty;
-  for (const line of invoice.lines) requireQty(products.get(line.productId), line.qty);
+  for (const { productId, unit, qty } of invoice.lines) {
+    const product = products.get(productId);
+    if (unit !== product.unit) {
+      throw invalidInput(`${product.name} is now sold in ${product.unit}, not in ${unit}.`);
+    }
+    requireQty(product, qty);
+  }
 
   const keepsPrices = approves || fromOrder;
   const warnings = billWarnings(invoice, sale).filter(

@@ -31,7 +31,7 @@ function invoiceLine(line, business, products) {
     productId: product.id,
     name: product.name,
     hsn: product.hsn,
-    unit: product.unit,
+    unit: line.unit ?? product.unit,
     qty: line.qty,
     unitPrice: line.unitPrice ?? product.wholesalePrice,
     discountPct: line.discountPct ?? 0,

@@ -47,9 +47,10 @@ export function acceptedLines(lines, changes) {
 
 /** An order is billed at its own prices, and at the GST rates of the day. */
 export const billLinesOfOrder = (order) =>
-  order.lines.map(({ productId, qty, unitPrice }) => ({
+  order.lines.map(({ productId, qty, unit, unitPrice }) => ({
     productId,
     qty,
+    unit,
     unitPrice,
     discountPct: 0,
   }));

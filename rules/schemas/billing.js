@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { CONFIRMATIONS } from '../bill-warnings.js';
+import { UNITS } from '../quantity.js';
 import { invalidInput } from '../refusal.js';
 import * as field from './fields.js';
 import { newPartySchema, paymentMode } from './parties.js';
@@ -27,6 +28,7 @@ export const billLineSchema = field.record({
   productId: field.id('Product'),
   qty: field.quantity('Quantity', 'positive'),
   discountPct: field.orElse(field.percent('Discount'), 0),
+  unit: field.optional(field.choice('Unit', UNITS)),
   unitPrice: field.optional(field.price('Price')),
   gstRate: field.optional(field.percent('GST rate')),
 });
@@ -69,7 +71,6 @@ export const issueSchema = field.record({
   confirm: settlement.confirm,
   buyerAddress: settlement.buyerAddress,
   dateToday: field.flag('dateToday').optional(),
-  currentPrices: field.flag('currentPrices').optional(),
 });
 
 export const declineSchema = field.record({ reason: field.optional(reason) });

@@ -54,7 +54,8 @@ export const lineColumns = (line) => ({
   ...taxColumns(line),
 });
 
-const presentLine = (row) => ({
+const presentLine = (invoiceId, row) => ({
+  invoiceId,
   productId: row.productId,
   name: row.name,
   hsn: row.hsn,
@@ -92,7 +93,7 @@ export const presentInvoice = (row, lineRows) => ({
     gstin: row.buyerGstin,
     stateCode: row.placeOfSupplyState,
   },
-  lines: lineRows.map(presentLine),
+  lines: lineRows.map((line) => presentLine(row.id, line)),
   ...taxFields(row),
   roundOff: fromPaise(row.roundOffPaise),
   total: fromPaise(row.totalPaise),

@@ -24,6 +24,7 @@ const partyRows = (scope) =>
 
 const present = (row) => ({
   id: row.id,
+  businessId: row.businessId,
   kind: row.kind,
   name: row.name,
   gstin: row.gstin,

@@ -95,11 +95,18 @@ export async function changeProduct(scope, id, changes) {
 export async function deleteProduct(scope, id) {
   const product = await readProduct(scope, id);
   const uses = {
-    'an invoice': scope.select('stockMovements').where('type', '=', 'sale'),
-    'an order': scope.select('orderLines'),
+    'an invoice': scope
+      .select('stockMovements')
+      .where('type', '=', 'sale')
+      .where('productId', '=', id),
+    'an order': scope.select('orderLines').where('productId', '=', id),
+    'a waiting bill': scope
+      .select('waitingBills')
+      .where('status', '=', 'waiting')
+      .where('request', 'like', `%${id}%`),
   };
   for (const [document, rows] of Object.entries(uses)) {
-    if (await anyRow(rows.where('productId', '=', id))) {
+    if (await anyRow(rows)) {
       const message = `${product.name} is on ${document}, so it cannot be deleted. Archive it instead.`;
       throw new Refusal('product_in_use', message);
     }

@@ -8,6 +8,7 @@ const readListingChanges = changeList('products', 'listingVersion');
 
 const forRetailer = (row) => ({
   id: row.id,
+  businessId: row.businessId,
   categoryId: row.categoryId,
   name: row.name,
   sku: row.sku,

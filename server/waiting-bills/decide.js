@@ -17,13 +17,7 @@ async function decide(scope, row, status, reason) {
   return true;
 }
 
-const atCurrentPrices = ({ lines, partyId, payment }) => ({
-  lines: lines.map(({ unitPrice, gstRate, ...line }) => line),
-  // A walk-in pays the whole total, whatever it now comes to.
-  payment: payment && !partyId ? { mode: payment.mode } : payment,
-});
-
-export async function issueWaitingBill(scope, id, { dateToday, currentPrices, ...decision }) {
+export async function issueWaitingBill(scope, id, { dateToday, ...decision }) {
   const row = await findWaitingRow(scope, id);
   if (!(await decide(scope, row, 'issued'))) return readInvoice(scope, id);
 
@@ -32,7 +26,6 @@ export async function issueWaitingBill(scope, id, { dateToday, currentPrices, ..
   if (customer) await createParty(scope, customer);
   const bill = {
     ...request,
-    ...(currentPrices && atCurrentPrices(request)),
     date: dateToday ? scope.today : request.date,
     // The owner decides on the total that the owner was shown.
     expectedTotal: decision.expectedTotal,

@@ -1,4 +1,12 @@
-import { billWarnings, draftInvoice, outcomeOf } from '@wholesale/rules';
+import {
+  attempt,
+  billWarnings,
+  checkBill,
+  CONFIRMATIONS,
+  draftInvoice,
+  formatRupees,
+  outcomeOf,
+} from '@wholesale/rules';
 import { pager } from '../db/pages.js';
 import { anyRow, firstOr404, isoTime } from '../db/rows.js';
 import { sameBusiness } from '../db/scope.js';
@@ -57,24 +65,33 @@ export async function unsavedCustomer(scope, { partyId, newCustomer }) {
   return { ...newCustomer, id: partyId, kind: 'customer', creditLimit: null, openingBalance: null };
 }
 
+function changedTotal({ expectedTotal }, { total }) {
+  if (!expectedTotal || expectedTotal === total) return [];
+  const message = `This bill came to ${formatRupees(expectedTotal)}, and now comes to ${formatRupees(total)}.`;
+  return [{ kind: 'other_total', message }];
+}
+
+/** What would refuse the bill even with every warning confirmed. */
+function obstacleTo(sale) {
+  const bill = { ...sale.bill, expectedTotal: null, confirm: CONFIRMATIONS };
+  return attempt(() => checkBill({ ...sale, bill, role: 'owner' })).refusal;
+}
+
 async function review(scope, { request: bill, status }) {
   const unsaved = await unsavedCustomer(scope, bill);
   const sale = await loadSale(scope, unsaved ? { ...bill, partyId: null } : bill);
   if (unsaved) sale.party = unsaved;
   const draft = draftInvoice(sale);
   // Once issued, the bill is in the current figures, and would be counted against itself.
-  return { draft, warnings: status === 'issued' ? [] : billWarnings(draft, sale) };
+  if (status !== 'waiting') return { draft };
+  const warnings = [...billWarnings(draft, sale), ...changedTotal(bill, draft)];
+  return { draft, warnings, obstacle: obstacleTo(sale) };
 }
 
-/** With its `draft` and `warnings` on current figures, or the `problem` that prevents a draft. */
+/** With its `draft` and `warnings` on current figures, and any `problem` that prevents issuing it. */
 export async function readWaitingBill(scope, id) {
   const row = await findWaitingRow(scope, id);
   const { value, refusal } = await outcomeOf(review(scope, row));
-  return {
-    ...present(row),
-    draft: null,
-    warnings: [],
-    ...value,
-    problem: refusal?.message ?? null,
-  };
+  const { draft = null, warnings = [], obstacle = refusal } = value ?? {};
+  return { ...present(row), draft, warnings, problem: obstacle?.message ?? null };
 }

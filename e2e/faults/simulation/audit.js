@@ -8,7 +8,7 @@ import { assertBooksAgree } from '../../../server/testing/suite.js';
 const byId = (records) => new Map(records.map((record) => [record.id, record]));
 
 /** What a bill, a draft and an invoice must agree on, less what the owner chose to change. */
-function contentOf(document, { dateToday, currentPrices }) {
+function contentOf(document, { dateToday }) {
   const { partyId, date, lines, payment } = document;
   const total = document.total ?? document.expectedTotal;
   const paid = payment ?? (partyId ? null : { mode: 'cash' });
@@ -16,8 +16,8 @@ function contentOf(document, { dateToday, currentPrices }) {
     partyId: partyId ?? null,
     date: dateToday || date,
     goods: lines.map(({ productId, qty, discountPct }) => [productId, qty, discountPct]),
-    prices: currentPrices || [total, lines.map(({ unitPrice, gstRate }) => [unitPrice, gstRate])],
-    payment: paid && [paid.mode, currentPrices || (paid.amount ?? total)],
+    prices: [total, lines.map(({ unitPrice, gstRate }) => [unitPrice, gstRate])],
+    payment: paid && [paid.mode, paid.amount ?? total],
   };
 }
 

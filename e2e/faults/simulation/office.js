@@ -49,7 +49,7 @@ export function officeActions(world) {
       if (!waiting) return;
       const path = `/waiting-bills/${waiting.id}`;
       if (random.chance(25)) return send('decision', 'POST', `${path}/decline`, {});
-      const choices = random.pick([{}, {}, { dateToday: true }, { currentPrices: true }]);
+      const choices = random.pick([{}, {}, { dateToday: true }]);
       register.ownerChose(waiting.id, choices);
       const confirm = ['negative_stock', 'credit_limit', 'old_date', 'old_rate'];
       send('decision', 'POST', `${path}/issue`, { ...choices, confirm });
