@@ -26,15 +26,19 @@ export async function startSession(db, userId, now) {
   return token;
 }
 
+/** With their `memberships`, which nearly every request goes on to need. */
 export async function findSessionUser(db, authorization = '', now) {
   const [, token] = /^Bearer +(\S+)$/i.exec(authorization) ?? [];
   if (!token) return null;
   const tokenHash = sha256(token);
-  const session = await db
+  const rows = await db
     .selectFrom('sessions')
-    .select(['userId', 'lastUsedAt'])
+    .leftJoin('members', 'members.userId', 'sessions.userId')
+    .selectAll('members')
+    .select(['sessions.userId as holderId', 'lastUsedAt'])
     .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+    .execute();
+  const [session] = rows;
   if (!session || now - session.lastUsedAt >= SESSION_IDLE_MS) return null;
   if (now - session.lastUsedAt > NOTE_USE_EVERY_MS) {
     await db
@@ -43,7 +47,7 @@ export async function findSessionUser(db, authorization = '', now) {
       .where('tokenHash', '=', tokenHash)
       .execute();
   }
-  return { id: session.userId, tokenHash };
+  return { id: session.holderId, tokenHash, memberships: rows.filter((row) => row.businessId) };
 }
 
 export const endSession = (db, tokenHash) =>

@@ -43,6 +43,8 @@ export function sqliteDialect(path) {
   database.pragma('journal_mode = WAL');
   // A WAL file reopens as NORMAL, which can lose an acknowledged bill in a power cut.
   database.pragma('synchronous = FULL');
+  // Bills keep touching the same pages, so copying the log back less often saves most of that work.
+  database.pragma('wal_autocheckpoint = 8000');
   database.pragma('foreign_keys = ON');
   // A purged account must not linger in free pages.
   database.pragma('secure_delete = ON');

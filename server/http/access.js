@@ -28,12 +28,19 @@ export function requireAccess(member, access) {
 }
 
 /** The user's membership of the named business or, with none named, of their only one. */
-export async function findMembership(db, userId, businessId) {
-  const own = db.selectFrom('members').selectAll().where('userId', '=', userId);
-  if (businessId) return own.where('businessId', '=', businessId.toLowerCase()).executeTakeFirst();
-  const active = await own.where('status', '=', 'active').limit(2).execute();
+export function chooseMembership({ memberships }, businessId) {
+  if (businessId) return memberships.find((each) => each.businessId === businessId.toLowerCase());
+  const active = memberships.filter(({ status }) => status === 'active');
   if (active.length > 1) {
     throw invalidInput('You belong to several businesses. Name one in the X-Business-Id header.');
   }
   return active[0];
 }
+
+export const findMembership = (db, userId, businessId) =>
+  db
+    .selectFrom('members')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('businessId', '=', businessId)
+    .executeTakeFirst();

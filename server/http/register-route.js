@@ -1,6 +1,12 @@
 import { Refusal } from '@wholesale/rules';
 import { businessScope, writeBusiness } from '../db/scope.js';
-import { findMembership, needsMembership, needsSignIn, requireAccess } from './access.js';
+import {
+  chooseMembership,
+  findMembership,
+  needsMembership,
+  needsSignIn,
+  requireAccess,
+} from './access.js';
 
 /**
  * Adds a route described as `{ method, url, access, summary, params?, query?, body?, handle }`.
@@ -18,7 +24,7 @@ export function registerRoute(app, services, route) {
       throw new Refusal('not_signed_in', 'Sign in to continue.');
     }
     if (!needsMembership(access)) return;
-    request.member = await findMembership(db, request.user.id, request.headers['x-business-id']);
+    request.member = chooseMembership(request.user, request.headers['x-business-id']);
     requireAccess(request.member, access);
   }
 
