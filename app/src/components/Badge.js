@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, space, tones } from '../styles/theme';
+import { radius, space, tints } from '../styles/theme';
 import { Text } from './Text';
 
 export const Badge = ({ label, tone = 'neutral' }) => (
-  <View style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
+  <View style={[styles.badge, tints[tone]]}>
     <Text kind="label" tone={tone} figures numberOfLines={1} style={styles.text}>
       {label}
     </Text>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { layout, radius, space, tones } from '../styles/theme';
+import { layout, radius, space, tints, tones } from '../styles/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -8,7 +8,7 @@ const ICONS = { good: 'checkmark-circle', warn: 'warning', bad: 'alert-circle' }
 export const Notice = ({ tone = 'accent', title, message }) => (
   <View
     role={tone === 'bad' ? 'alert' : undefined}
-    style={[layout.rowTop, styles.notice, { backgroundColor: tones[tone].tint }]}
+    style={[layout.rowTop, styles.notice, tints[tone]]}
   >
     <Icon name={ICONS[tone] ?? 'information-circle'} size={20} color={tones[tone].text} />
     <View style={layout.grow}>
@@ -24,7 +24,7 @@ export const Notice = ({ tone = 'accent', title, message }) => (
 
 /** One quiet line under a header. */
 export const Strip = ({ tone = 'neutral', children }) => (
-  <View style={[styles.strip, { backgroundColor: tones[tone].tint }]}>
+  <View style={[styles.strip, tints[tone]]}>
     <Text kind="caption" tone={tone} figures>
       {children}
     </Text>

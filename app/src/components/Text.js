@@ -1,10 +1,9 @@
 import { Text as NativeText } from 'react-native';
-import { tones, type } from '../styles/theme';
+import { inks, type } from '../styles/theme';
 
 /** `kind` names a style of the theme's `type`. `figures` aligns digits, for money. */
 export function Text({ kind = 'body', tone, figures, style, ...props }) {
-  const colour = tone && { color: tones[tone].text };
-  return <NativeText style={[type[kind], figures && type.figures, colour, style]} {...props} />;
+  return <NativeText style={[type[kind], figures && type.figures, inks[tone], style]} {...props} />;
 }
 
 export const Heading = (props) => <Text kind="heading" role="heading" aria-level={2} {...props} />;

@@ -27,6 +27,14 @@ export const tones = {
   bad: { text: '#B91C1C', tint: '#FEF2F2', solid: '#EF4444' },
 };
 
+const forEachTone = (styleOf) =>
+  StyleSheet.create(
+    Object.fromEntries(Object.entries(tones).map(([name, tone]) => [name, styleOf(tone)])),
+  );
+
+export const inks = forEachTone(({ text }) => ({ color: text }));
+export const tints = forEachTone(({ tint }) => ({ backgroundColor: tint }));
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radius = { input: 8, card: 12, pill: 999 };
 export const size = { touch: 44, input: 48, readableWidth: 680 };

@@ -1,7 +1,7 @@
 import { formatQty, formatRupees } from '@wholesale/rules';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, layout, radius, space, tones } from '../../styles/theme';
+import { colors, layout, radius, space, tints } from '../../styles/theme';
 import { AVAILABILITY } from '../Badge';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -39,12 +39,7 @@ export const ProductTile = memo(function ProductTile({ product, useBasket, onPic
             </Text>
           )}
         </Text>
-        <Text
-          kind="label"
-          tone={tone}
-          figures
-          style={[styles.pill, { backgroundColor: tones[tone].tint }]}
-        >
+        <Text kind="label" tone={tone} figures style={[styles.pill, tints[tone]]}>
           {supply}
         </Text>
       </View>
