@@ -87,6 +87,20 @@ test('quantity, total and Save stay above the keyboard of a 360 × 640 phone', a
   await assertInView();
 });
 
+test('scrolling reaches the last product of a long catalogue', async () => {
+  const goods = Array.from({ length: 60 }, (_, index) => `Tea ${index + 10}`);
+  const { phone } = await clerkAtCounter({ goods });
+  await phone.tap('New bill');
+  await phone.fill(SEARCH, 'tea');
+  await phone.control(/^Add Tea 10/).hover();
+  const last = phone.control(/^Add Tea 69/);
+  for (let swipes = 0; swipes < 30 && (await last.count()) === 0; swipes += 1) {
+    await phone.page.mouse.wheel(0, 600);
+    await phone.rest();
+  }
+  assert.equal(await last.count(), 1);
+});
+
 test('the bill being typed survives leaving the screen and killing the app', async () => {
   const { phone } = await clerkAtCounter();
   await typeBill(phone, 4, { customer: 'Ganesh Kirana' });

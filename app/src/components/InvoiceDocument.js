@@ -29,7 +29,7 @@ const Line = ({ name, hsn, qty, price, discount, taxable, rate, tax, amount }) =
   <Row
     title={name}
     details={[
-      dotted(`${qty} × ₹${price}`, discount && `${discount} off`, `HSN ${hsn}`),
+      dotted(`${qty} × ₹${price}`, discount && `${discount} off`, `HSN\u00a0${hsn}`),
       rate && `₹${taxable} + ${rate} GST ₹${tax}`,
     ]}
     value={`₹${amount}`}

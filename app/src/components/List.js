@@ -27,10 +27,7 @@ export function PullToRefresh(props) {
 }
 
 // A list that gains a first row must show it, where FlashList would hold its place.
-export const LIST_BEHAVIOUR = {
-  keyboardShouldPersistTaps: 'handled',
-  maintainVisibleContentPosition: { disabled: true },
-};
+const FOLLOW_NEW_ROWS = { disabled: true };
 
 /** The ref of a list that returns to its top when `viewKey` changes, as it does with a search. */
 export function useListRef(viewKey) {
@@ -55,7 +52,8 @@ export const List = ({
   onEndReached,
 }) => (
   <FlashList
-    {...LIST_BEHAVIOUR}
+    keyboardShouldPersistTaps="handled"
+    maintainVisibleContentPosition={FOLLOW_NEW_ROWS}
     ref={useListRef(viewKey)}
     data={items}
     keyExtractor={keyOf}

@@ -1,14 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../../styles/theme';
-import { LIST_BEHAVIOUR, PullToRefresh, useListRef } from '../List';
-import { ProductTile } from './ProductTile';
+import { PullToRefresh, useListRef } from '../List';
+import { ProductTile, TILE } from './ProductTile';
 
-const TILE_WIDTH = 190;
-// Laying out all 10,000 results would slow each keystroke, so more are added on scrolling.
-const TILES_PER_STEP = 40;
+const byPlace = (product, place) => String(place);
 
+/**
+ * Every keystroke redraws the grid, so it holds one screenful until it is scrolled. It is a FlatList
+ * because FlashList would measure each tile and then draw again.
+ */
 export const ProductGrid = memo(function ProductGrid({
   products,
   viewKey,
@@ -17,26 +18,39 @@ export const ProductGrid = memo(function ProductGrid({
   empty,
 }) {
   const list = useListRef(viewKey);
-  const columns = Math.max(2, Math.floor(useWindowDimensions().width / TILE_WIDTH));
-  const [grown, setGrown] = useState({});
-  const count = grown.viewKey === viewKey ? grown.count : TILES_PER_STEP;
-  const shown = useMemo(() => products.slice(0, count), [products, count]);
+  const { width, height } = useWindowDimensions();
+  const columns = Math.max(2, Math.floor(width / TILE.width));
+  const [scrolledKey, setScrolledKey] = useState(null);
+  // The header takes over a row's height, so these always overflow, and can be scrolled.
+  const screenful = columns * Math.floor(height / TILE.height - 0.25);
+  const count = scrolledKey === viewKey ? Infinity : screenful;
+  const shown = useMemo(() => {
+    const tiles = products.slice(0, count);
+    // Blanks keep a short last row's tiles at their width.
+    while (tiles.length % columns > 0) tiles.push(null);
+    return tiles;
+  }, [products, count, columns]);
   const renderItem = useCallback(
-    ({ item }) => <ProductTile product={item} useBasket={useBasket} onPick={onPick} />,
+    ({ item }) =>
+      item ? (
+        <ProductTile product={item} useBasket={useBasket} onPick={onPick} />
+      ) : (
+        <View style={styles.blank} />
+      ),
     [useBasket, onPick],
   );
 
   return (
-    <FlashList
-      {...LIST_BEHAVIOUR}
+    <FlatList
+      key={columns}
       ref={list}
       data={shown}
       numColumns={columns}
+      keyExtractor={byPlace}
       renderItem={renderItem}
-      drawDistance={100}
-      onEndReached={() =>
-        count < products.length && setGrown({ viewKey, count: count + TILES_PER_STEP })
-      }
+      windowSize={5}
+      onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledKey(viewKey)}
+      keyboardShouldPersistTaps="handled"
       ListEmptyComponent={empty}
       refreshControl={<PullToRefresh />}
       contentContainerStyle={styles.content}
@@ -45,5 +59,6 @@ export const ProductGrid = memo(function ProductGrid({
 });
 
 const styles = StyleSheet.create({
+  blank: { flex: 1, margin: space.xs, padding: space.md - 1 },
   content: { paddingHorizontal: space.md, paddingVertical: space.sm },
 });

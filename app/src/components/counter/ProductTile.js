@@ -6,6 +6,9 @@ import { AVAILABILITY } from '../Badge';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
+/** The least room that a tile takes, with its margins. */
+export const TILE = { width: 190, height: 84 };
+
 /** A wholesaler sees the stock figure, and may bill past it. A retailer sees only the badge. */
 export const ProductTile = memo(function ProductTile({ product, useBasket, onPick }) {
   const { id, name, unit, stock, wholesalePrice, availability } = product;
