@@ -177,3 +177,22 @@ test("a cancelled bill is found by status or number, and billed again at today's
   await phone.sees(numbered(3));
   await phone.seesFigure('Total', '₹531.00');
 });
+
+test('a blank GSTIN is asked about, and New bill reminds until it is added', async () => {
+  const contact = freshContact('owner');
+  const phone = await world.phone(contact);
+  await phone.tap(/^Start a business/);
+  for (const label of ['Business name', 'Address', 'Invoice prefix']) await phone.fill(label, 'BB');
+  await phone.pick('State', 'Maharashtra (27)');
+  await phone.fill('Next invoice number', '42');
+  await phone.tap('Start billing');
+  await phone.sees('Choose one, or enter your GSTIN.');
+  for (const step of [/^Yes, I will/, 'Start billing', 'New bill', /lack your GSTIN/])
+    await phone.tap(step);
+  await phone.fill('GSTIN', '27ABCDE1234F1Z0');
+  await phone.tap('Save');
+  await phone.sees('Add your first product');
+  await phone.seesNo(/lack your GSTIN/);
+  const owner = await world.backend.signIn(contact);
+  assertHas(await owner.get('/business'), { gstin: '27ABCDE1234F1Z0', nextInvoiceNo: 42 });
+});

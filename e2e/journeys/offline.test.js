@@ -130,3 +130,42 @@ test('signing out keeps an unsent bill for its maker, and for nobody else', asyn
   await phone.tap('Bills');
   await phone.sees(numbered(1));
 });
+
+test('only the owner discards a refused draft, which stays listed', async () => {
+  const shop = await openStockedShop(world.backend);
+  const phone = await world.phone(shop.owner.contact);
+  await typeBill(phone, 6);
+  await phone.setOffline(true);
+  await phone.tap('Save');
+  await phone.sees('Draft bill');
+  await shop.owner.post('/invoices', billOf(shop.product, 7));
+  await phone.setOffline(false);
+  await phone.tap('Discard');
+  await phone.tap('Discard bill');
+  await phone.sees('Discarded');
+  assertHas(await shop.owner.all('/waiting-bills'), [{ status: 'discarded' }]);
+});
+
+test("a removed member's unsent bill goes to the owner, and the business leaves their phone", async () => {
+  const { shop, phone } = await clerkGoneOffline();
+  await saveBill(phone, 2);
+  const owner = await world.phone(shop.owner.contact);
+  for (const step of ['More', 'Members', /^Sample staff/, 'Remove from business', 'Remove'])
+    await owner.tap(step);
+  await owner.seesNo('Sample staff');
+  await phone.setOffline(false);
+  await phone.sees('Welcome');
+  await phone.seesNo('Unsent bills');
+  assertHas(await shop.owner.all('/waiting-bills'), [{ status: 'waiting', total: '236.00' }]);
+});
+
+test('a slow network shows the cached products with a spinner', async () => {
+  const shop = await openStockedShop(world.backend);
+  const phone = await world.phone(shop.owner.contact);
+  await phone.tap('Products');
+  await phone.sees(RICE);
+  await phone.page.route('**/products?*', () => {});
+  await phone.foreground();
+  await phone.field('Updating').waitFor();
+  assert.ok(await phone.text(RICE).isVisible());
+});

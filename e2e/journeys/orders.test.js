@@ -125,3 +125,26 @@ test('a cart outlasts a kill, shows a changed total first, and a retry orders on
   await retailer.seesFigure('Status', 'Cancelled');
   assertHas(await client.all('/orders'), [{ total: '354.00', status: 'cancelled' }]);
 });
+
+test('an owner who rejects an order that was just cancelled is told', async () => {
+  const { shop, client, retailer } = await shopWithRetailer();
+  const first = await client.post('/orders', billOf(shop.product, 1));
+  await client.post('/orders', billOf(shop.product, 2));
+  const owner = await ownerOf(shop);
+  async function reject(order, meanwhile) {
+    for (const step of [order, 'Reject']) await owner.tap(step);
+    await owner.fill('Reason', 'No transport');
+    await meanwhile?.();
+    await owner.tap('Reject order');
+  }
+  await owner.tap('2 Orders alerts');
+  await reject(/Order 2/);
+  await owner.seesFigure('Status', 'Rejected');
+  for (const step of [/Orders/, /^Order 2/]) await retailer.tap(step);
+  await retailer.sees('No transport');
+
+  await owner.tap('Back');
+  await reject(/Order 1/, () => client.post(`/orders/${first.id}/cancel`));
+  await owner.sees(/order.*cancelled/i);
+  assertHas(await client.all('/orders'), [{ status: 'rejected' }, { status: 'cancelled' }]);
+});
