@@ -82,7 +82,7 @@ async function review(scope, { request: bill, status }) {
   const sale = await loadSale(scope, unsaved ? { ...bill, partyId: null } : bill);
   if (unsaved) sale.party = unsaved;
   const draft = draftInvoice(sale);
-  // Once issued, the bill is in the current figures, and would be counted against itself.
+  // Nothing is left to decide, and an issued bill would be counted against itself.
   if (status !== 'waiting') return { draft };
   const warnings = [...billWarnings(draft, sale), ...changedTotal(bill, draft)];
   return { draft, warnings, obstacle: obstacleTo(sale) };

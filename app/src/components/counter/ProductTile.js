@@ -58,7 +58,7 @@ export const ProductTile = memo(function ProductTile({ product, useBasket, onPic
 const styles = StyleSheet.create({
   tile: {
     flex: 1,
-    minHeight: 76,
+    minHeight: TILE.height - 2 * space.xs,
     margin: space.xs,
     padding: space.sm + 2,
     gap: space.xs,
@@ -66,13 +66,7 @@ const styles = StyleSheet.create({
   },
   soldOut: { backgroundColor: colors.fill },
   name: { fontSize: 14, paddingRight: space.lg },
-  foot: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.xs,
-  },
+  foot: { ...layout.apart, columnGap: space.xs },
   pill: { fontSize: 12, paddingHorizontal: 6, borderRadius: radius.pill, overflow: 'hidden' },
   count: {
     position: 'absolute',
