@@ -15,7 +15,7 @@ import { defaultCategory, readCategory } from '../categories/categories.js';
 import { identifyRequest } from '../db/repeats.js';
 import { anyRow, ifGiven } from '../db/rows.js';
 import { moveStock } from '../stock/move-stock.js';
-import { readProduct } from './read.js';
+import { readDeletedProductsOf, readProduct } from './read.js';
 
 const CODES = [
   { field: 'sku', label: 'SKU', keyOf: skuKey },
@@ -117,4 +117,16 @@ export async function deleteProduct(scope, id) {
     .where('id', '=', id)
     .execute();
   return product;
+}
+
+/** They come back archived, and without their codes, which other products may have by now. */
+export async function restoreProductsOf(scope, lines) {
+  const ids = (await readDeletedProductsOf(scope, lines)).map((product) => product.id);
+  if (ids.length === 0) return;
+  const { id: categoryId } = await defaultCategory(scope);
+  const restored = { categoryId, sku: null, barcode: null, deleted: 0, updatedAt: scope.now };
+  await scope
+    .update('products', { ...restored, ...changedForAll(scope) })
+    .where('id', 'in', ids)
+    .execute();
 }

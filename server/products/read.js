@@ -48,10 +48,17 @@ export async function readProduct(scope, id) {
   return present(await firstOr404(visible.where('id', '=', id), 'product'));
 }
 
+const rowsOf = (products, lines) =>
+  products.where('id', 'in', [...new Set(lines.map((line) => line.productId))]).execute();
+
 /** Those of the lines' products that this member can see, by id. */
 export async function readProductsOf(scope, lines) {
   const { visible, present } = viewFor(scope);
-  const ids = [...new Set(lines.map((line) => line.productId))];
-  const rows = await visible.where('id', 'in', ids).execute();
-  return new Map(rows.map((row) => [row.id, present(row)]));
+  return new Map((await rowsOf(visible, lines)).map((row) => [row.id, present(row)]));
+}
+
+/** A phone that was offline may have sold a product that has been deleted since. */
+export async function readDeletedProductsOf(scope, lines) {
+  const { rows, present } = viewFor(scope);
+  return (await rowsOf(rows.where('deleted', '=', 1), lines)).map(present);
 }

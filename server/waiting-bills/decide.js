@@ -2,6 +2,7 @@ import { Refusal } from '@wholesale/rules';
 import { issueInvoice } from '../invoices/issue.js';
 import { readInvoice } from '../invoices/read.js';
 import { createParty } from '../parties/parties.js';
+import { restoreProductsOf } from '../products/edit.js';
 import { findWaitingRow, readWaitingBill, unsavedCustomer } from './read.js';
 
 /** A waiting bill moves once. Gives false if it has already made this same move. */
@@ -24,6 +25,7 @@ export async function issueWaitingBill(scope, id, { dateToday, ...decision }) {
   const { request } = row;
   const customer = await unsavedCustomer(scope, request);
   if (customer) await createParty(scope, customer);
+  await restoreProductsOf(scope, request.lines);
   const bill = {
     ...request,
     date: dateToday ? scope.today : request.date,

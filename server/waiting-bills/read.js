@@ -11,6 +11,7 @@ import { pager } from '../db/pages.js';
 import { anyRow, firstOr404, isoTime } from '../db/rows.js';
 import { sameBusiness } from '../db/scope.js';
 import { loadSale } from '../invoices/issue.js';
+import { readDeletedProductsOf } from '../products/read.js';
 
 const newestFirst = pager({ 'waitingBills.serial': 'whole' }, { descending: true, maxSize: 1000 });
 
@@ -71,6 +72,11 @@ function changedTotal({ expectedTotal }, { total }) {
   return [{ kind: 'other_total', message }];
 }
 
+const deletedProduct = ({ name }) => ({
+  kind: 'deleted_product',
+  message: `${name} has been deleted. Issuing this bill brings it back, archived.`,
+});
+
 /** What would refuse the bill even with every warning confirmed. */
 function obstacleTo(sale) {
   const bill = { ...sale.bill, expectedTotal: null, confirm: CONFIRMATIONS };
@@ -81,10 +87,16 @@ async function review(scope, { request: bill, status }) {
   const unsaved = await unsavedCustomer(scope, bill);
   const sale = await loadSale(scope, unsaved ? { ...bill, partyId: null } : bill);
   if (unsaved) sale.party = unsaved;
+  const deleted = await readDeletedProductsOf(scope, bill.lines);
+  for (const product of deleted) sale.products.set(product.id, product);
   const draft = draftInvoice(sale);
   // Nothing is left to decide, and an issued bill would be counted against itself.
   if (status !== 'waiting') return { draft };
-  const warnings = [...billWarnings(draft, sale), ...changedTotal(bill, draft)];
+  const warnings = [
+    ...deleted.map(deletedProduct),
+    ...billWarnings(draft, sale),
+    ...changedTotal(bill, draft),
+  ];
   return { draft, warnings, obstacle: obstacleTo(sale) };
 }
 

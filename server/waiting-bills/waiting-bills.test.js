@@ -122,10 +122,33 @@ test("a waiting bill's product cannot be deleted, and is never billed in another
   await assertRefused(decide('issue', OVER_LIMIT), '422 invalid_input', changed);
 });
 
-test('a bill that cannot be drafted still reaches the owner, with its problem', async () => {
+test('issuing a bill for a product deleted meanwhile brings that back, archived', async () => {
   const { owner, product, ask, review, decide } = await openCounter();
-  await owner.delete(`/products/${product.id}`);
+  const path = `/products/${product.id}`;
+  const codes = { sku: 'RICE-5', barcode: '8901234567890' };
+  await owner.patch(path, codes);
+  await owner.delete(path);
+  const { name, hsn, unit, gstRate, wholesalePrice } = product;
+  await owner.post('/products', { name, hsn, unit, gstRate, wholesalePrice, ...codes });
   await ask();
+  assertHas(await review(), {
+    draft: { lines: [{ name, qty: '2' }], total: '236.00' },
+    warnings: [{ kind: 'deleted_product' }, { kind: 'credit_limit' }],
+    problem: null,
+  });
+
+  await assertRefused(decide('issue'), '409 credit_limit', /credit limit/);
+  await assertRefused(owner.get(path), '404 not_found', /product/);
+  const { version } = await owner.get('/products');
+  assertHas(await decide('issue', OVER_LIMIT), { lines: [{ name }], total: '236.00' });
+  assertHas(await owner.get(`/products?since=${version}`), {
+    items: [{ id: product.id, active: false, stock: '8', sku: null, barcode: null }],
+  });
+});
+
+test('a bill that cannot be drafted still reaches the owner, with its problem', async () => {
+  const { ask, review, decide } = await openCounter();
+  await ask({ lines: [{ productId: randomUUID(), qty: 2 }] });
   const { draft, problem } = await review();
   assert.equal(draft, null);
   assert.match(problem, /no longer in the catalogue/);
