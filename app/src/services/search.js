@@ -1,4 +1,5 @@
 import { barcodeKey, skuKey } from '@wholesale/rules';
+import { allOf, anyOf, indexLines } from './lineIndex.js';
 import { oncePer } from './oncePer.js';
 
 const wordsOf = (typed) =>
@@ -7,46 +8,62 @@ const wordsOf = (typed) =>
     .split(/[\s,]+/)
     .filter(Boolean);
 
-function hasAll(text, words) {
-  for (let index = 0; index < words.length; index += 1) {
-    if (!text.includes(words[index])) return false;
-  }
-  return true;
+const linesOf = (texts) => texts.map((text) => `\n${text}`).join('');
+
+function buildIndex(records, codesOf) {
+  const names = linesOf(records.map(({ name }) => name)).toLowerCase();
+  const codes = records.map(codesOf);
+  const byCode = new Map();
+  codes.forEach((own, place) => own.forEach((code) => code && byCode.set(code, place)));
+  return {
+    // Run together, so that "5kg" finds "5 kg".
+    inName: indexLines(names.replaceAll(' ', '')),
+    inCodes: indexLines(linesOf(codes)),
+    byCode,
+  };
 }
 
-/** A record is prepared once however many polls it lives through, and a list once for all keystrokes. */
+function indexerOver(codesOf) {
+  const textOf = (record) => [record.name, ...codesOf(record)].join('\n');
+  const readsAlike = (a, b) => a === b || textOf(a) === textOf(b);
+  let last = { records: [], index: buildIndex([], codesOf) };
+  return oncePer((records) => {
+    // Every sale brings a new list, which differs only in stock or balances.
+    const fitsLast =
+      records.length === last.records.length &&
+      records.every((record, place) => readsAlike(record, last.records[place]));
+    last = { records, index: fitsLast ? last.index : buildIndex(records, codesOf) };
+    return last.index;
+  });
+}
+
 function searchOver(codesOf) {
-  const entryOf = oncePer((record) => {
-    const spaced = record.name.toLowerCase();
-    // Also run together, so that "5kg" finds "5 kg".
-    const names = [spaced, spaced.replace(/\s/g, '')];
-    const codes = codesOf(record).filter(Boolean);
-    return { record, codes, name: names.join(' '), all: names.concat(codes).join(' ') };
-  });
-  const indexOf = oncePer((records) => {
-    const entries = records.map(entryOf);
-    const byCode = new Map();
-    entries.forEach(({ record, codes }) => codes.forEach((code) => byCode.set(code, record)));
-    return { entries, byCode };
-  });
+  const indexOf = indexerOver(codesOf);
 
   function findExact(records, typed) {
     const { byCode } = indexOf(records);
-    return byCode.get(skuKey(typed)) ?? byCode.get(barcodeKey(typed));
+    return records[byCode.get(skuKey(typed)) ?? byCode.get(barcodeKey(typed))];
   }
 
-  /** Partial words in any order. An exact code comes first, then names that start with one. */
-  function search(records, typed) {
+  /**
+   * Partial words in any order. An exact code comes first, then names that start with a word, other
+   * names, and parts of codes. It stops looking once it has `limit` records.
+   */
+  function search(records, typed, limit = Infinity) {
     const words = wordsOf(typed);
-    if (words.length === 0) return records;
-    const exact = findExact(records, typed);
-    const [leading, named, coded] = [[], [], []];
-    indexOf(records).entries.forEach(({ record, name, all }) => {
-      if (record === exact || !hasAll(all, words)) return;
-      if (!hasAll(name, words)) coded.push(record);
-      else (words.some((word) => name.startsWith(word)) ? leading : named).push(record);
-    });
-    return (exact ? [exact] : []).concat(leading, named, coded);
+    if (words.length === 0) return records.slice(0, limit);
+    const { inName, inCodes } = indexOf(records);
+    const ranks = [
+      [anyOf(words.map((word) => inName(`\n${word}`))), ...words.map(inName)],
+      words.map(inName),
+      words.map((word) => anyOf([inName(word), inCodes(word)])),
+    ];
+    const found = new Set([findExact(records, typed)].filter(Boolean));
+    for (const seek of ranks.map(allOf)) {
+      let place = -1;
+      while (found.size < limit && (place = seek(place + 1)) < Infinity) found.add(records[place]);
+    }
+    return [...found];
   }
   return { search, findExact };
 }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import fc from 'fast-check';
 import { findByCode, searchProducts } from './search.js';
 
 const products = [
@@ -22,4 +23,40 @@ test('an exact code comes first, then leading names, other names and parts of co
 test('a UPC is found with or without its leading zero', () => {
   for (const code of ['012345678905', '0012345678905'])
     assert.equal(findByCode(products, code), products[1]);
+});
+
+test('a blank code, or part of one, is no product', () => {
+  for (const code of ['', ' ', 'TEA-', '12345678905'])
+    assert.equal(findByCode(products, code), undefined);
+});
+
+test('a search sees the list as it is now, whether a stock, a name or a code changed', () => {
+  for (const [typed, change] of [
+    ['masala', { stock: '3' }],
+    ['chai', { name: 'Chai Masala' }],
+    ['cm-1', { name: 'Chai Masala', sku: 'CM-1' }],
+  ]) {
+    const changed = products.with(4, { ...products[4], ...change });
+    assert.deepEqual(searchProducts(changed, typed), [changed[4]]);
+  }
+});
+
+test('a search finds exactly the products with every word, and a limit keeps the first of them', () => {
+  const text = fc.stringMatching(/^[abAİ5च]{1,3}( [ab5]{1,2}){0,2}$/u);
+  const catalogue = fc.array(fc.record({ name: text, sku: fc.option(text) }), { maxLength: 12 });
+  const holds = (list, typed, limit) => {
+    const hasEveryWord = ({ name, sku }) =>
+      typed
+        .toLowerCase()
+        .split(' ')
+        .every((word) => `${name.replaceAll(' ', '')} ${sku ?? ''}`.toLowerCase().includes(word));
+    const placesOf = (records) => records.map((record) => list.indexOf(record));
+    const all = placesOf(searchProducts(list, typed));
+    assert.deepEqual(all.toSorted(), placesOf(list.filter(hasEveryWord)).toSorted());
+    assert.deepEqual(placesOf(searchProducts(list, typed, limit)), all.slice(0, limit));
+  };
+  fc.assert(fc.property(catalogue, text, fc.integer({ min: 1, max: 4 }), holds), {
+    seed: 7,
+    numRuns: 1000,
+  });
 });
