@@ -45,7 +45,7 @@ export const systemSends = (event, details) => act(() => DeviceEventEmitter.emit
 
 export async function billTwoBags() {
   await tap('New bill');
-  await tap(/^Add Basmati Rice 5kg/);
+  await tap(/^Basmati Rice 5kg/);
   await type('Quantity of Basmati Rice 5kg', '2');
   await tap('Save');
 }

@@ -53,7 +53,7 @@ test("a customer's five-line bill takes at most 14 taps from the Dashboard", asy
     if (index > 0) await phone.tap('Next');
     await keyboard.type(searches[index]);
     assert.equal(await phone.field(SEARCH).inputValue(), searches[index]);
-    await phone.tap(starting(`Add ${name}`));
+    await phone.tap(starting(name));
     await keyboard.type(String(index + 2));
   }
   await phone.tap('Save');
@@ -92,8 +92,8 @@ test('scrolling reaches the last product of a long catalogue', async () => {
   const { phone } = await clerkAtCounter({ goods });
   await phone.tap('New bill');
   await phone.fill(SEARCH, 'tea');
-  await phone.control(/^Add Tea 10/).hover();
-  const last = phone.control(/^Add Tea 69/);
+  await phone.control(/^Tea 10/).hover();
+  const last = phone.control(/^Tea 69/);
   for (let swipes = 0; swipes < 30 && (await last.count()) === 0; swipes += 1) {
     await phone.page.mouse.wheel(0, 600);
     await phone.rest();

@@ -13,7 +13,7 @@ export async function chooseCustomer(phone, name) {
 }
 
 export async function addLine(phone, name, qty) {
-  await phone.tap(starting(`Add ${name}`));
+  await phone.tap(starting(name));
   await phone.fill(`Quantity of ${name}`, String(qty));
 }
 

@@ -45,8 +45,8 @@ async function counter(phone, stop) {
   await open('New bill', 'new-bill');
   await open('Customer: Walk-in', 'choose-customer');
   await phone.tap(starting(LONG_CUSTOMER));
-  await phone.tap(/^Add Annam Assam Tea/);
-  await phone.tap(starting(`Add ${LONG_PRODUCT}`));
+  await phone.tap(/^Annam Assam Tea/);
+  await phone.tap(starting(LONG_PRODUCT));
   await phone.page.keyboard.type('750.5');
   await stop('quantity');
   await open('Review', 'review');
@@ -116,7 +116,7 @@ async function staff(phone, stop) {
   await visit(/Waiting for owner/, 'waiting-bill');
   await phone.setOffline(true);
   await phone.tap('New bill');
-  await phone.tap(/^Add Annam Assam Tea/);
+  await phone.tap(/^Annam Assam Tea/);
   await visit('Save', 'draft');
   await stop('bills-offline');
   await phone.tap('Home');
@@ -126,8 +126,8 @@ async function staff(phone, stop) {
 async function retailer(phone, stop) {
   const { open, visit } = guide(phone, stop);
   await stop('catalogue');
-  await phone.tap(/^Add Annam Assam Tea/);
-  await open(starting(`Add ${LONG_PRODUCT}`), 'quantity');
+  await phone.tap(/^Annam Assam Tea/);
+  await open(starting(LONG_PRODUCT), 'quantity');
   await visit('View cart', 'cart');
   await open('Orders', 'orders');
   await visit(/^Order 4/, 'order');

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { sendDraftsNow } from '../hooks/pending';
 import { colors, layout, space } from '../styles/theme';
@@ -29,16 +29,7 @@ export function PullToRefresh(props) {
 // A list that gains a first row must show it, where FlashList would hold its place.
 const FOLLOW_NEW_ROWS = { disabled: true };
 
-/** The ref of a list that returns to its top when `viewKey` changes, as it does with a search. */
-export function useListRef(viewKey) {
-  const list = useRef(null);
-  useEffect(() => {
-    list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [viewKey]);
-  return list;
-}
-
-const Slot = ({ children }) => <View style={[layout.readable, styles.slot]}>{children}</View>;
+const Slot = ({ children }) => <View style={listStyles.slot}>{children}</View>;
 
 /** Cards in a virtualised list. `header` and `footer` scroll with them. */
 export const List = ({
@@ -48,13 +39,11 @@ export const List = ({
   header,
   footer,
   empty,
-  viewKey,
   onEndReached,
 }) => (
   <FlashList
     keyboardShouldPersistTaps="handled"
     maintainVisibleContentPosition={FOLLOW_NEW_ROWS}
-    ref={useListRef(viewKey)}
     data={items}
     keyExtractor={keyOf}
     renderItem={({ item }) => <Slot>{renderItem(item)}</Slot>}
@@ -64,7 +53,7 @@ export const List = ({
     onEndReached={onEndReached}
     refreshControl={<PullToRefresh />}
     tabIndex={0}
-    contentContainerStyle={styles.content}
+    contentContainerStyle={listStyles.content}
   />
 );
 
@@ -75,7 +64,12 @@ export function PagedList({ list: { query, items }, empty, ...props }) {
   return <List {...props} items={items ?? []} empty={emptyState} onEndReached={loadMore} />;
 }
 
-const styles = StyleSheet.create({
-  content: { paddingVertical: space.md },
-  slot: { paddingHorizontal: space.lg, paddingVertical: space.xs, gap: space.sm },
+export const listStyles = StyleSheet.create({
+  content: { paddingVertical: space.sm },
+  slot: {
+    ...layout.readable,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    gap: space.sm,
+  },
 });

@@ -1,12 +1,13 @@
 import { formatContact, STATE_NAMES, toPaise } from '@wholesale/rules';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useBooks } from '../hooks/books';
+import { useLocalStore } from '../hooks/useLocalStore';
 import { searchParties } from '../services/search';
-import { List } from './List';
 import { describeBalance, describeCredit } from './partyText';
 import { dotted, Row } from './Row';
 import { Toolbar } from './Screen';
 import { SearchBar } from './SearchBar';
+import { SearchResults } from './SearchResults';
 import { Loaded, NoMatch } from './States';
 
 function PartyRow({ party, onPress }) {
@@ -31,33 +32,28 @@ function PartyRow({ party, onPress }) {
 
 /**
  * Searchable parties, narrowed by `filter`, which must keep its identity between renders.
- * `header(search)` scrolls above them, and `children` join the search bar.
+ * `header(readSearch)` scrolls above them, and `children` join the search bar.
  */
 export function PartyList({ filter, onPress, header, empty, autoFocus, children }) {
   const { query, books } = useBooks({ poll: true });
-  const [search, setSearch] = useState('');
+  const search = useLocalStore('');
   const all = books?.parties;
   const narrowed = useMemo(() => all?.filter(filter) ?? [], [all, filter]);
-  const parties = useMemo(() => searchParties(narrowed, search), [narrowed, search]);
   return (
     <>
       <Toolbar>
         {children}
-        <SearchBar
-          label="Search name, phone or GSTIN"
-          value={search}
-          onChangeText={setSearch}
-          autoFocus={autoFocus}
-        />
+        <SearchBar label="Search name, phone or GSTIN" search={search} autoFocus={autoFocus} />
       </Toolbar>
       <Loaded queries={[query]}>
         {() => (
-          <List
-            items={parties}
-            viewKey={search}
-            header={header?.(search.trim())}
+          <SearchResults
+            search={search}
+            find={(text, limit) => searchParties(narrowed, text, limit)}
+            viewKey={narrowed[0]?.kind}
+            header={header?.(() => search.getState().trim())}
             renderItem={(party) => <PartyRow party={party} onPress={onPress} />}
-            empty={search ? <NoMatch message="Try fewer letters." /> : empty}
+            empty={narrowed.length > 0 ? <NoMatch message="Try fewer letters." /> : empty}
           />
         )}
       </Loaded>

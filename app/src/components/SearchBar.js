@@ -1,35 +1,46 @@
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useStore } from 'zustand';
 import { colors, fonts, layout, radius, size, space, tones } from '../styles/theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Inset } from './Screen';
 
-/** `children` sit beside it, as a scan button does. */
-export const SearchBar = ({ label, value, onChangeText, children, ...input }) => (
+const Field = ({ search, ...input }) => (
+  <TextInput value={useStore(search)} onChangeText={(text) => search.setState(text)} {...input} />
+);
+
+/** Shows its children only while there is text in `search` or, with `blank`, only while there is none. */
+export function WhileSearch({ search, blank = false, children }) {
+  const shown = useStore(search, (text) => (text === '') === blank);
+  return <View style={!shown && layout.hidden}>{children}</View>;
+}
+
+/** `search` is the store of its text. `children` sit beside it, as a scan button does. */
+export const SearchBar = ({ label, search, children, ...input }) => (
   <Inset>
     <View style={[layout.row, layout.grow, styles.pill]}>
       <Icon name="search" size={18} color={colors.muted} />
-      <TextInput
+      <Field
+        search={search}
         aria-label={label}
         placeholder={label}
         placeholderTextColor={tones.neutral.text}
-        value={value}
-        onChangeText={onChangeText}
         autoCapitalize="none"
+        autoComplete="off"
         autoCorrect={false}
         maxLength={80}
         returnKeyType="search"
         style={[layout.grow, styles.input]}
         {...input}
       />
-      {value !== '' && (
+      <WhileSearch search={search}>
         <IconButton
           icon="close-circle"
           label="Clear search"
           color={colors.muted}
-          onPress={() => onChangeText('')}
+          onPress={() => search.setState('')}
         />
-      )}
+      </WhileSearch>
     </View>
     {children}
   </Inset>

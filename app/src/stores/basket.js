@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MAX_LINES } from '@wholesale/rules';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
-import { lineFor, steppedQty } from './basketLines';
+import { lineFor, lineIn, steppedQty } from './basketLines';
 import { toast } from './feedback';
 
 const FORMAT = 1;
@@ -37,7 +37,7 @@ export function createBasket(name, blankFields) {
     persist();
   }
 
-  const lineOf = (productId) => getState().lines.find((line) => line.productId === productId);
+  const lineOf = (productId) => lineIn(getState(), productId);
 
   function changeLine(productId, fields) {
     const edited = (line) => (line.productId === productId ? { ...line, ...fields } : line);

@@ -15,6 +15,8 @@ export const lineFor = (product, typed) => ({
   ...typed,
 });
 
+export const lineIn = ({ lines }, productId) => lines.find((line) => line.productId === productId);
+
 /** One more or one fewer, never below the minimum. */
 export function steppedQty({ qty, minOrderQty }, step) {
   const milli = attempt(() => toMilli(qty)).value ?? 0;

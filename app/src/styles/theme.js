@@ -46,6 +46,8 @@ const face = (fontFamily, fontSize, lineHeight, color = colors.text) => ({
   fontSize,
   lineHeight,
   color,
+  // Otherwise a browser paints each text as a layer of its own.
+  position: 'static',
 });
 
 export const type = StyleSheet.create({

@@ -1,18 +1,16 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { useLocalStore } from '../../hooks/useLocalStore';
 import { haptics } from '../../services/haptics';
 import { findByCode, searchProducts } from '../../services/search';
 import { layout } from '../../styles/theme';
 import { CategoryChips } from '../CategoryChips';
 import { unknownCode, useScanner } from '../scanner/useScanner';
 import { Toolbar } from '../Screen';
-import { SearchBar } from '../SearchBar';
-import { NoMatch } from '../States';
+import { SearchBar, WhileSearch } from '../SearchBar';
 import { ProductGrid } from './ProductGrid';
 import { QuantityBar } from './QuantityBar';
-
-const NO_MATCH = <NoMatch message="No product has this name, SKU or barcode." />;
 
 /**
  * Search, tiles and a quantity, filling a basket. A `clerk` arrives with the cursor in search, can
@@ -20,9 +18,10 @@ const NO_MATCH = <NoMatch message="No product has this name, SKU or barcode." />
  */
 export function Counter({ basket, products: all, clerk, empty }) {
   const searchInput = useRef(null);
-  const [search, setSearch] = useState('');
+  const search = useLocalStore('');
   const [categoryId, setCategoryId] = useState(null);
-  const [pick, setPick] = useState(null);
+  const picks = useLocalStore(null);
+  useEffect(() => search.subscribe(() => picks.setState(null)), [search, picks]);
 
   useFocusEffect(
     useCallback(() => {
@@ -33,43 +32,37 @@ export function Counter({ basket, products: all, clerk, empty }) {
   );
 
   const products = useMemo(() => all.filter((product) => product.active), [all]);
-  // A search looks through every category.
-  const results = useMemo(() => {
-    if (search.trim() || !categoryId) return searchProducts(products, search);
-    return products.filter((product) => product.categoryId === categoryId);
-  }, [products, search, categoryId]);
 
   const pickProduct = useCallback(
     (product) => {
       haptics.tick();
       basket.add(product);
-      setPick({ productId: product.id, focus: true });
+      picks.setState({ productId: product.id, focus: true }, true);
     },
-    [basket],
+    [basket, picks],
   );
 
   /** A code counts one more and leaves the cursor, so that a hand scanner can go on typing. */
   function countProduct(product) {
     basket.addOne(product);
-    setSearch('');
-    setPick({ productId: product.id });
+    search.setState('');
+    picks.setState({ productId: product.id }, true);
   }
 
   function submitSearch() {
-    const [first] = results;
-    if (!search.trim() || !first || (!clerk && first.availability === 'out')) return;
-    if (findByCode([first], search)) countProduct(first);
+    const text = search.getState();
+    const [first] = searchProducts(products, text, 1);
+    if (!text.trim() || !first || (!clerk && first.availability === 'out')) return;
+    if (findByCode(products, text)) countProduct(first);
     else pickProduct(first);
   }
 
-  function type(text) {
-    setSearch(text);
-    setPick(null);
-  }
-
   function next() {
-    if (clerk) searchInput.current.focus();
-    type(clerk ? '' : search);
+    if (clerk) {
+      searchInput.current.focus();
+      search.setState('');
+    }
+    picks.setState(null);
   }
 
   const scanner = useScanner((code) => {
@@ -81,31 +74,30 @@ export function Counter({ basket, products: all, clerk, empty }) {
 
   if (products.length === 0) return empty;
   return (
-    <>
+    <View style={layout.grow}>
       <Toolbar>
         <SearchBar
           ref={searchInput}
           label="Search name, SKU or barcode"
-          value={search}
-          onChangeText={type}
+          search={search}
           onSubmitEditing={submitSearch}
           blurOnSubmit={false}
         >
           {clerk && scanner.button}
         </SearchBar>
-        <View style={search !== '' && layout.hidden}>
+        <WhileSearch search={search} blank>
           <CategoryChips products={products} value={categoryId} onChange={setCategoryId} />
-        </View>
+        </WhileSearch>
       </Toolbar>
       {scanner.panel}
       <ProductGrid
-        products={results}
-        viewKey={`${categoryId} ${search}`}
+        products={products}
+        search={search}
+        categoryId={categoryId}
         useBasket={basket.useBasket}
         onPick={pickProduct}
-        empty={NO_MATCH}
       />
-      {pick && <QuantityBar basket={basket} pick={pick} onNext={next} />}
-    </>
+      <QuantityBar basket={basket} picks={picks} onNext={next} />
+    </View>
   );
 }

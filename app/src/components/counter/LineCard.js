@@ -6,7 +6,7 @@ import { layout, space, tones } from '../../styles/theme';
 import { IconButton } from '../Button';
 import { Problem } from '../form/Labelled';
 import { Text } from '../Text';
-import { LineInput, QuantityStepper } from './QuantityStepper';
+import { LineInput, QuantityInput, QuantityStepper } from './QuantityStepper';
 
 export const LineCard = memo(function LineCard({
   basket,
@@ -53,11 +53,9 @@ export const LineCard = memo(function LineCard({
         />
       </View>
       <View style={styles.controls}>
-        <QuantityStepper
-          line={line}
-          onStep={(by) => basket.step(productId, by)}
-          {...bound('qty')}
-        />
+        <QuantityStepper name={name} onStep={(by) => basket.step(productId, by)}>
+          <QuantityInput line={line} {...bound('qty')} />
+        </QuantityStepper>
         {editsDiscount && smallField('discountPct', 'Disc. %', styles.discount, '0')}
         {editsPrice && smallField('unitPrice', 'Price ₹', styles.price)}
       </View>

@@ -1,64 +1,38 @@
-import { memo, useCallback, useMemo, useState } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { searchProducts } from '../../services/search';
 import { space } from '../../styles/theme';
-import { PullToRefresh, useListRef } from '../List';
+import { SearchResults } from '../SearchResults';
+import { NoMatch } from '../States';
 import { ProductTile, TILE } from './ProductTile';
 
-const byPlace = (product, place) => String(place);
-
-/**
- * Every keystroke redraws the grid, so it holds one screenful until it is scrolled. It is a FlatList
- * because FlashList would measure each tile and then draw again.
- */
-export const ProductGrid = memo(function ProductGrid({
-  products,
-  viewKey,
-  useBasket,
-  onPick,
-  empty,
-}) {
-  const list = useListRef(viewKey);
-  const { width, height } = useWindowDimensions();
-  const columns = Math.max(2, Math.floor(width / TILE.width));
-  const [scrolledKey, setScrolledKey] = useState(null);
-  // The header takes over a row's height, so these always overflow, and can be scrolled.
-  const screenful = columns * Math.floor(height / TILE.height - 0.25);
-  const count = scrolledKey === viewKey ? Infinity : screenful;
-  const shown = useMemo(() => {
-    const tiles = products.slice(0, count);
+export const ProductGrid = memo(function ProductGrid({ products, search, categoryId, ...tile }) {
+  const inCategory = categoryId
+    ? products.filter((product) => product.categoryId === categoryId)
+    : products;
+  const shape = {
+    columns: Math.max(2, Math.floor(useWindowDimensions().width / TILE.width)),
+    rowHeight: TILE.height,
+    rowStyle: styles.row,
     // Blanks keep a short last row's tiles at their width.
-    while (tiles.length % columns > 0) tiles.push(null);
-    return tiles;
-  }, [products, count, columns]);
-  const renderItem = useCallback(
-    ({ item }) =>
-      item ? (
-        <ProductTile product={item} useBasket={useBasket} onPick={onPick} />
-      ) : (
-        <View style={styles.blank} />
-      ),
-    [useBasket, onPick],
-  );
-
+    blank: <View style={styles.blank} />,
+  };
   return (
-    <FlatList
-      key={columns}
-      ref={list}
-      data={shown}
-      numColumns={columns}
-      keyExtractor={byPlace}
-      renderItem={renderItem}
-      windowSize={5}
-      onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledKey(viewKey)}
-      keyboardShouldPersistTaps="handled"
-      ListEmptyComponent={empty}
-      refreshControl={<PullToRefresh />}
-      contentContainerStyle={styles.content}
+    <SearchResults
+      search={search}
+      // A search looks through every category.
+      find={(text, limit) => searchProducts(text.trim() ? products : inCategory, text, limit)}
+      viewKey={categoryId}
+      shape={shape}
+      renderItem={(product) => <ProductTile product={product} {...tile} />}
+      footer={<View style={styles.underQuantityBar} />}
+      empty={<NoMatch message="No product has this name, SKU or barcode." />}
     />
   );
 });
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', paddingHorizontal: space.md },
+  underQuantityBar: { height: TILE.height },
   blank: { flex: 1, margin: space.xs, padding: space.md - 1 },
-  content: { paddingHorizontal: space.md, paddingVertical: space.sm },
 });

@@ -1,53 +1,54 @@
 import { formatQty, formatRupees } from '@wholesale/rules';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import { lineIn } from '../../stores/basketLines';
 import { colors, layout, radius, space, tints } from '../../styles/theme';
 import { AVAILABILITY } from '../Badge';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { Word, Words } from '../Words';
 
 /** The least room that a tile takes, with its margins. */
-export const TILE = { width: 190, height: 84 };
+export const TILE = { width: 190, height: 92 };
 
-/** A wholesaler sees the stock figure, and may bill past it. A retailer sees only the badge. */
-export const ProductTile = memo(function ProductTile({ product, useBasket, onPick }) {
-  const { id, name, unit, stock, wholesalePrice, availability } = product;
-  const qty = useBasket(({ lines }) => lines.find((line) => line.productId === id)?.qty);
-  const { label, tone } = AVAILABILITY[availability];
-  const soldOut = stock === undefined && availability === 'out';
-  const supply = stock === undefined ? label : formatQty(stock, unit);
-  const price = formatRupees(wholesalePrice);
-  const perUnit = stock === undefined ? `/${unit}` : '';
+const Facts = memo(function Facts({ tone, showsUnit }) {
+  return (
+    <>
+      <Text kind="label" style={styles.name}>
+        <Word of="name" />
+      </Text>
+      <Text kind="strong" tone="accent" figures>
+        <Word of="price" />
+        {showsUnit && (
+          <Text kind="caption" tone="neutral">
+            <Word of="perUnit" />
+          </Text>
+        )}
+      </Text>
+      <Text kind="label" tone={tone} style={[styles.pill, tints[tone]]}>
+        <Word of="supply" />
+      </Text>
+    </>
+  );
+});
+
+const Face = memo(function Face({ tone, showsUnit, qty, ...button }) {
   return (
     <Touchable
-      aria-label={`Add ${name}, ${price}${perUnit}, ${supply}${qty ? `, ${qty} added` : ''}`}
-      disabled={soldOut}
-      onPress={() => onPick(product)}
+      testID="product-tile"
+      accessibilityHint="Adds it"
       style={[
         layout.card,
         styles.tile,
         qty !== undefined && layout.selected,
-        soldOut && styles.soldOut,
+        button.disabled && styles.soldOut,
       ]}
+      {...button}
     >
-      <Text kind="label" numberOfLines={3} style={styles.name}>
-        {name}
-      </Text>
-      <View style={styles.foot}>
-        <Text kind="strong" tone="accent" figures>
-          {price}
-          {perUnit !== '' && (
-            <Text kind="caption" tone="neutral">
-              {perUnit}
-            </Text>
-          )}
-        </Text>
-        <Text kind="label" tone={tone} figures style={[styles.pill, tints[tone]]}>
-          {supply}
-        </Text>
-      </View>
+      <Facts tone={tone} showsUnit={showsUnit} />
       {Boolean(qty) && (
-        <Text kind="label" figures numberOfLines={1} style={[styles.pill, styles.count]}>
+        <Text kind="label" numberOfLines={1} style={[styles.pill, styles.count]}>
           {qty}
         </Text>
       )}
@@ -55,19 +56,42 @@ export const ProductTile = memo(function ProductTile({ product, useBasket, onPic
   );
 });
 
+/** A wholesaler sees the stock figure, and may bill past it. A retailer sees only the badge. */
+export const ProductTile = memo(function ProductTile({ product, useBasket, onPick }) {
+  const { id, name, unit, stock, wholesalePrice, availability } = product;
+  const qty = useBasket((typed) => lineIn(typed, id)?.qty);
+  const { label, tone } = AVAILABILITY[availability];
+  const forRetailer = stock === undefined;
+  const supply = forRetailer ? label : formatQty(stock, unit);
+  const price = formatRupees(wholesalePrice);
+  const perUnit = forRetailer ? `/${unit}` : '';
+  return (
+    <Words value={{ name, price, perUnit, supply }}>
+      <Face
+        tone={tone}
+        showsUnit={forRetailer}
+        qty={qty}
+        aria-label={qty ? `${name}, ${price}${perUnit}, ${supply}, ${qty} added` : undefined}
+        disabled={forRetailer && availability === 'out'}
+        onPress={useLatestCallback(() => onPick(product))}
+      />
+    </Words>
+  );
+});
+
 const styles = StyleSheet.create({
   tile: {
+    ...layout.apart,
+    alignContent: 'space-between',
     flex: 1,
-    minHeight: TILE.height - 2 * space.xs,
     margin: space.xs,
     padding: space.sm + 2,
-    gap: space.xs,
-    justifyContent: 'space-between',
+    rowGap: space.xs,
+    columnGap: space.xs,
   },
   soldOut: { backgroundColor: colors.fill },
-  name: { fontSize: 14, paddingRight: space.lg },
-  foot: { ...layout.apart, columnGap: space.xs },
-  pill: { fontSize: 12, paddingHorizontal: 6, borderRadius: radius.pill, overflow: 'hidden' },
+  name: { width: '100%', fontSize: 14, paddingRight: space.lg },
+  pill: { fontSize: 12, paddingHorizontal: 6, borderRadius: radius.pill },
   count: {
     position: 'absolute',
     top: -space.xs,

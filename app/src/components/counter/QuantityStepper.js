@@ -14,6 +14,8 @@ export const LineInput = ({ invalid, style, ...input }) => (
     </Text>
     <TextInput
       inputMode="decimal"
+      autoComplete="off"
+      autoCorrect={false}
       maxLength={16}
       selectTextOnFocus
       placeholderTextColor={colors.muted}
@@ -23,7 +25,17 @@ export const LineInput = ({ invalid, style, ...input }) => (
   </View>
 );
 
-export const QuantityStepper = ({ line: { name, unit }, onStep, ...input }) => (
+export const QuantityInput = ({ line: { name, unit }, ...input }) => (
+  <LineInput
+    aria-label={`Quantity of ${name}`}
+    inputMode={allowsFractions(unit) ? 'decimal' : 'numeric'}
+    style={styles.quantity}
+    {...input}
+  />
+);
+
+/** Minus and plus, around a `QuantityInput`. `name` tells it from others on the screen. */
+export const QuantityStepper = ({ name = '', onStep, children }) => (
   <View style={styles.stepper}>
     <IconButton
       icon="remove"
@@ -31,12 +43,7 @@ export const QuantityStepper = ({ line: { name, unit }, onStep, ...input }) => (
       onPress={() => onStep(-1)}
       style={styles.step}
     />
-    <LineInput
-      aria-label={`Quantity of ${name}`}
-      inputMode={allowsFractions(unit) ? 'decimal' : 'numeric'}
-      style={styles.quantity}
-      {...input}
-    />
+    {children}
     <IconButton
       icon="add"
       label={`One more ${name}`}

@@ -1,8 +1,10 @@
 import { formatRupees } from '@wholesale/rules';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, layout, radius, size, space } from '../../styles/theme';
+import { dotted } from '../Row';
 import { plural, Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { Word, Words } from '../Words';
 import { useTotals } from './useTotals';
 
 const BarButton = ({ label, busy, onPress, main }) => (
@@ -22,22 +24,28 @@ const BarButton = ({ label, busy, onPress, main }) => (
   </Touchable>
 );
 
-/** The dark bar: count, total and the next step. `main` and `other` are `{ label, onPress, busy? }`. */
-export function TotalBar({ basket, business, party, note, main, other }) {
+function RunningTotal({ basket, business, party, note, children }) {
   const { count, totals } = useTotals(basket, business, party);
-  if (count === 0) return null;
+  const total = totals ? formatRupees(totals.total).replace('.00', '') : 'Too large';
+  return <Words value={{ total, count: dotted(plural(count, 'item'), note) }}>{children}</Words>;
+}
+
+/** The dark bar: count, total and the next step. `main` and `other` are `{ label, onPress, busy? }`. */
+export function TotalBar({ basket, main, other, ...sale }) {
+  if (basket.useBasket(({ lines }) => lines.length === 0)) return null;
   return (
     <View style={[layout.readable, styles.margin]}>
       <View style={styles.bar}>
-        <View style={styles.figures}>
-          <Text kind="caption" numberOfLines={1} style={styles.count}>
-            {plural(count, 'item')}
-            {note && ` · ${note}`}
-          </Text>
-          <Text kind="heading" figures style={styles.light} testID="running-total">
-            {totals ? formatRupees(totals.total).replace('.00', '') : 'Too large'}
-          </Text>
-        </View>
+        <RunningTotal basket={basket} {...sale}>
+          <View style={styles.figures}>
+            <Text kind="caption" numberOfLines={1} style={styles.count}>
+              <Word of="count" />
+            </Text>
+            <Text kind="heading" figures style={styles.light} testID="running-total">
+              <Word of="total" />
+            </Text>
+          </View>
+        </RunningTotal>
         {other && <BarButton {...other} />}
         <BarButton {...main} main />
       </View>

@@ -11,7 +11,11 @@ export function ChooseCustomerScreen({ navigation }) {
     chooseCustomer(party?.id ?? null);
     navigation.goBack();
   }
-  const header = (search) => (
+  function addCustomer(searched) {
+    const prefill = /^[\d\s+-]+$/.test(searched) ? { phone: searched } : { name: searched };
+    navigation.replace('PartyEdit', { kind: 'customer', forBill: true, prefill });
+  }
+  const header = (readSearch) => (
     <ButtonRow>
       <Button grow kind="secondary" icon="walk-outline" label="Walk-in" onPress={choose} />
       <Button
@@ -19,13 +23,7 @@ export function ChooseCustomerScreen({ navigation }) {
         kind="secondary"
         icon="add"
         label="New customer"
-        onPress={() =>
-          navigation.replace('PartyEdit', {
-            kind: 'customer',
-            forBill: true,
-            prefill: /^[\d\s+-]+$/.test(search) ? { phone: search } : { name: search },
-          })
-        }
+        onPress={() => addCustomer(readSearch())}
       />
     </ButtonRow>
   );

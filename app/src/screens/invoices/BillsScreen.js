@@ -1,5 +1,6 @@
 import { formatDate, formatRupees } from '@wholesale/rules';
 import { useState } from 'react';
+import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Chip, Chips } from '../../components/Chips';
 import { DateRangeInput } from '../../components/DateInput';
@@ -14,6 +15,7 @@ import { plural } from '../../components/Text';
 import { useInvoices } from '../../hooks/invoices';
 import { useDrafts } from '../../hooks/pending';
 import { useDebounced } from '../../hooks/useDebounced';
+import { useLocalStore } from '../../hooks/useLocalStore';
 import { useMember } from '../../hooks/useMember';
 import { useWaitingBills } from '../../hooks/waitingBills';
 import { usePending } from '../../stores/pending';
@@ -60,11 +62,12 @@ function Unnumbered({ navigation }) {
 
 export function BillsScreen({ navigation, route }) {
   const bills = useMember().can('bill');
-  const [search, setSearch] = useState('');
+  const search = useLocalStore('');
   const [status, setStatus] = useState(null);
   const { range } = route.params ?? {};
   const setRange = (next) => navigation.setParams({ range: next });
-  const filters = { search: useDebounced(search.trim(), TYPING_PAUSE_MS), status, ...range };
+  const settledText = useDebounced(useStore(search).trim(), TYPING_PAUSE_MS);
+  const filters = { search: settledText, status, ...range };
   const list = useInvoices(filters);
 
   const renderInvoice = ({ id, number, date, buyer, total, status: state }) => (
@@ -100,11 +103,7 @@ export function BillsScreen({ navigation, route }) {
       }
     >
       <Toolbar>
-        <SearchBar
-          label={bills ? 'Search number or customer' : 'Search number'}
-          value={search}
-          onChangeText={setSearch}
-        />
+        <SearchBar label={bills ? 'Search number or customer' : 'Search number'} search={search} />
         <Chips options={STATUSES} value={status} onChange={setStatus}>
           <Chip
             role="checkbox"

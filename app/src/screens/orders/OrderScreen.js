@@ -2,7 +2,7 @@ import { formatPaise, formatQty, formatRupees, taxableValuePaise, toMilli } from
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Card, Figure } from '../../components/Card';
-import { QuantityStepper } from '../../components/counter/QuantityStepper';
+import { QuantityInput, QuantityStepper } from '../../components/counter/QuantityStepper';
 import { List } from '../../components/List';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
@@ -38,7 +38,9 @@ function Line({ line, showsStock, typed, onType }) {
     >
       {onType && (
         <View style={layout.end}>
-          <QuantityStepper line={line} value={typed} onChangeText={onType} onStep={step} />
+          <QuantityStepper name={line.name} onStep={step}>
+            <QuantityInput line={line} value={typed} onChangeText={onType} />
+          </QuantityStepper>
         </View>
       )}
     </Row>

@@ -53,7 +53,7 @@ export function OrdersScreen({ navigation, route }) {
       )}
       <PagedList
         list={useOrders(status)}
-        viewKey={status}
+        key={status}
         renderItem={renderOrder}
         empty={<Empty icon="cube-outline" {...empty} />}
       />

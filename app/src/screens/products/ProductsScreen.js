@@ -4,14 +4,15 @@ import { AVAILABILITY } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { CategoryChips } from '../../components/CategoryChips';
 import { Chip } from '../../components/Chips';
-import { List } from '../../components/List';
 import { NoProducts } from '../../components/NoProducts';
 import { dotted, Row } from '../../components/Row';
 import { unknownCode, useScanner } from '../../components/scanner/useScanner';
 import { Screen, Toolbar } from '../../components/Screen';
 import { SearchBar } from '../../components/SearchBar';
+import { SearchResults } from '../../components/SearchResults';
 import { Loaded, NoMatch } from '../../components/States';
 import { useBooks } from '../../hooks/books';
+import { useLocalStore } from '../../hooks/useLocalStore';
 import { useMember } from '../../hooks/useMember';
 import { findByCode, searchProducts } from '../../services/search';
 
@@ -23,7 +24,7 @@ const stockBadge = ({ active, stock, unit, availability }) =>
     : { label: 'Archived' };
 
 function Products({ products, lowAtFirst, open }) {
-  const [search, setSearch] = useState('');
+  const search = useLocalStore('');
   const [categoryId, setCategoryId] = useState(null);
   const [lowOnly, setLowOnly] = useState(lowAtFirst);
   const narrowed = useMemo(
@@ -34,7 +35,6 @@ function Products({ products, lowAtFirst, open }) {
       ),
     [products, categoryId, lowOnly],
   );
-  const shown = useMemo(() => searchProducts(narrowed, search), [narrowed, search]);
   /** Gives nothing, having opened the product, or the message for an unknown code. */
   function openCode(code) {
     const product = findByCode(products, code);
@@ -48,9 +48,8 @@ function Products({ products, lowAtFirst, open }) {
       <Toolbar>
         <SearchBar
           label="Search name, SKU or barcode"
-          value={search}
-          onChangeText={setSearch}
-          onSubmitEditing={() => openCode(search)}
+          search={search}
+          onSubmitEditing={() => openCode(search.getState())}
         >
           {scanner.button}
         </SearchBar>
@@ -64,9 +63,10 @@ function Products({ products, lowAtFirst, open }) {
         </CategoryChips>
       </Toolbar>
       {scanner.panel}
-      <List
-        items={shown}
-        viewKey={`${categoryId} ${lowOnly} ${search}`}
+      <SearchResults
+        search={search}
+        find={(text, limit) => searchProducts(narrowed, text, limit)}
+        viewKey={`${categoryId} ${lowOnly}`}
         renderItem={(product) => (
           <Row
             title={product.name}
