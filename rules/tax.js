@@ -23,19 +23,21 @@ export const isInterState = (business, party) =>
 /** A seller who is not registered may not collect GST (section 32). */
 export const chargedRate = (business, gstRate) => (business.chargesGst ? gstRate : 0);
 
+/** All that tax depends on in a line of `{ qty, unitPrice, discountPct, gstRate }`. */
+export const taxBaseOf = (line) => ({
+  rateBps: toBps(line.gstRate),
+  taxablePaise: taxableValuePaise(line),
+});
+
 /**
- * Works out lines of `{ qty, unitPrice, discountPct, gstRate }`.
- *
  * Tax is rounded once per rate. A line takes the rounded tax on the running total at its rate, less
  * what earlier lines took, so lines add up to the header. Within a state, one figure at half the
  * rate serves as both CGST and SGST, so the two never differ.
  */
-export function priceLines(lines, { interState }) {
+function applyTax(bases, interState) {
   const runningByRate = new Map();
   const divisor = interState ? WHOLE_BPS : 2 * WHOLE_BPS;
-  const priced = lines.map((line) => {
-    const rateBps = toBps(line.gstRate);
-    const taxablePaise = taxableValuePaise(line);
+  const priced = bases.map(({ rateBps, taxablePaise }) => {
     const before = runningByRate.get(rateBps) ?? { basePaise: 0, headPaise: 0 };
     const basePaise = before.basePaise + taxablePaise;
     const headPaise = roundedShare([basePaise, rateBps], divisor);
@@ -66,12 +68,27 @@ function addUp(lines) {
   };
 }
 
+export const priceLines = (lines, { interState }) => applyTax(lines.map(taxBaseOf), interState);
+
 /** `priceLines` for a sale by this business to this customer (null for a walk-in). */
 export const priceSale = (lines, business, party) =>
   priceLines(
     lines.map((line) => ({ ...line, gstRate: chargedRate(business, line.gstRate) })),
     { interState: isInterState(business, party) },
   );
+
+/** The totals of `priceSale`, from each line's `taxBaseOf`, without sharing the tax among lines. */
+export function saleTotals(bases, business, party) {
+  const byRate = new Map();
+  for (const { rateBps, taxablePaise } of bases) {
+    byRate.set(rateBps, (byRate.get(rateBps) ?? 0) + taxablePaise);
+  }
+  const merged = [...byRate].map(([rateBps, taxablePaise]) => ({
+    rateBps: chargedRate(business, rateBps),
+    taxablePaise,
+  }));
+  return applyTax(merged, isInterState(business, party)).totals;
+}
 
 /** What a purchase adds to the supplier's balance. Only a registered supplier charges GST. */
 export function purchaseValuePaise({ qty, costPrice }, product, supplier) {

@@ -2,7 +2,17 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import Decimal from 'decimal.js';
 import fc from 'fast-check';
-import { fromMilli, fromPaise, priceLines, sumOf, toMilli, toPaise } from './index.js';
+import {
+  fromMilli,
+  fromPaise,
+  priceLines,
+  priceSale,
+  saleTotals,
+  sumOf,
+  taxBaseOf,
+  toMilli,
+  toPaise,
+} from './index.js';
 
 const SEED = 20270109;
 const Exact = Decimal.clone({ precision: 60, rounding: Decimal.ROUND_HALF_UP });
@@ -80,6 +90,14 @@ test('the order of lines changes no total', () => {
     assert.deepEqual(reversed.totals, priceLines(sample.lines, sample).totals);
   });
   fc.assert(holds, { seed: SEED, numRuns: 1000 });
+});
+
+test("the counter's running totals are the invoice's", () => {
+  const holds = fc.property(bill, fc.boolean(), ({ lines, interState }, chargesGst) => {
+    const sale = [{ stateCode: '27', chargesGst }, interState ? { stateCode: '29' } : null];
+    assert.deepEqual(saleTotals(lines.map(taxBaseOf), ...sale), priceSale(lines, ...sale).totals);
+  });
+  fc.assert(holds, { seed: SEED, numRuns: 2000 });
 });
 
 test('amounts and quantities survive being written and read', () => {

@@ -1,6 +1,13 @@
 // A basket's line holds what was typed, and the price and rate that were shown for it:
 // { productId, name, unit, minOrderQty, qty, discountPct, unitPrice, gstRate }.
-import { attempt, billLineSchema, fromMilli, requireSaleQty, toMilli } from '@wholesale/rules';
+import {
+  attempt,
+  billLineSchema,
+  fromMilli,
+  requireSaleQty,
+  taxBaseOf,
+  toMilli,
+} from '@wholesale/rules';
 import { oncePer } from '../services/oncePer';
 
 export const lineFor = (product, typed) => ({
@@ -15,7 +22,11 @@ export const lineFor = (product, typed) => ({
   ...typed,
 });
 
-export const lineIn = ({ lines }, productId) => lines.find((line) => line.productId === productId);
+const byProduct = oncePer((lines) =>
+  lines.reduce((index, line) => index.set(line.productId, line), new Map()),
+);
+
+export const lineIn = ({ lines }, productId) => byProduct(lines).get(productId);
 
 /** One more or one fewer, never below the minimum. */
 export function steppedQty({ qty, minOrderQty }, step) {
@@ -28,10 +39,15 @@ function parseLine(line) {
   if (error) return { problem: error.issues[0].message, field: error.issues[0].path[0] };
   if (!data.unitPrice) return { problem: 'Price is required.', field: 'unitPrice' };
   const { refusal } = attempt(() => requireSaleQty(line, data.qty));
-  return refusal ? { problem: refusal.message, field: 'qty' } : { value: data };
+  return refusal
+    ? { problem: refusal.message, field: 'qty' }
+    : { value: data, base: taxBaseOf(data) };
 }
 
-/** `{ value }` in the API's form, or `{ problem, field }`. A keystroke parses only its own line. */
+/**
+ * A line's `value` in the API's form and its tax `base`, or `{ problem, field }`. A keystroke parses
+ * only its own line.
+ */
 export const readLine = oncePer(parseLine);
 
 export const validLines = (lines) => lines.map((line) => readLine(line).value).filter(Boolean);

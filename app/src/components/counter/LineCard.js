@@ -1,4 +1,4 @@
-import { formatPaise, formatRupees, taxableValuePaise } from '@wholesale/rules';
+import { formatPaise, formatRupees } from '@wholesale/rules';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { readLine } from '../../stores/basketLines';
@@ -17,7 +17,7 @@ export const LineCard = memo(function LineCard({
   warning,
 }) {
   const { productId, name, unit, unitPrice, gstRate } = line;
-  const { value, problem, field } = readLine(line);
+  const { value, base, problem, field } = readLine(line);
   const bound = (key) => ({
     value: line[key],
     invalid: field === key,
@@ -40,7 +40,7 @@ export const LineCard = memo(function LineCard({
               {showsRate ? `${price} + ${gstRate}% GST` : price}
             </Text>
             <Text kind="strong" figures>
-              {value ? formatPaise(taxableValuePaise(value)) : '–'}
+              {base ? formatPaise(base.taxablePaise) : '–'}
             </Text>
           </View>
         </View>
