@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { sendDraftsNow } from '../hooks/pending';
 import { colors, layout, space } from '../styles/theme';
@@ -31,6 +31,9 @@ const FOLLOW_NEW_ROWS = { disabled: true };
 
 const Slot = ({ children }) => <View style={listStyles.slot}>{children}</View>;
 
+/** A footer is seldom in view at first, so the rows are painted without waiting for it. */
+const LateSlot = (props) => useDeferredValue(true, false) && <Slot {...props} />;
+
 /** Cards in a virtualised list. `header` and `footer` scroll with them. */
 export const List = ({
   items,
@@ -48,7 +51,7 @@ export const List = ({
     keyExtractor={keyOf}
     renderItem={({ item }) => <Slot>{renderItem(item)}</Slot>}
     ListHeaderComponent={header ? <Slot>{header}</Slot> : null}
-    ListFooterComponent={footer ? <Slot>{footer}</Slot> : null}
+    ListFooterComponent={footer ? <LateSlot>{footer}</LateSlot> : null}
     ListEmptyComponent={empty}
     onEndReached={onEndReached}
     refreshControl={<PullToRefresh />}

@@ -1,4 +1,5 @@
 import { formatDate, formatQty, toMilli } from '@wholesale/rules';
+import { useShallow } from 'zustand/shallow';
 import { IconButton } from '../../components/Button';
 import { BuyerAddress } from '../../components/counter/BuyerAddress';
 import { LineCard } from '../../components/counter/LineCard';
@@ -28,7 +29,7 @@ function stockWarning(line, product) {
 }
 
 function Checkout({ navigation, business, books, party }) {
-  const typed = bill.useBasket();
+  const typed = bill.useBasket(useShallow(({ saving, ...fields }) => fields));
   const { totals, problem } = useTotals(bill, business, party);
   const editsPrice = useMember().can('approveBill');
   const header = (
