@@ -37,7 +37,7 @@ function indexerOver(codesOf) {
   });
 }
 
-function searchOver(codesOf) {
+function searchOver(codesOf, asCode = (word) => word) {
   const indexOf = indexerOver(codesOf);
 
   function findExact(records, typed) {
@@ -56,7 +56,7 @@ function searchOver(codesOf) {
     const ranks = [
       [anyOf(words.map((word) => inName(`\n${word}`))), ...words.map(inName)],
       words.map(inName),
-      words.map((word) => anyOf([inName(word), inCodes(word)])),
+      words.map((word) => anyOf([inName(word), inCodes(asCode(word))])),
     ];
     const found = new Set([findExact(records, typed)].filter(Boolean));
     for (const seek of ranks.map(allOf)) {
@@ -73,7 +73,10 @@ export const { search: searchProducts, findExact: findByCode } = searchOver(({ s
   barcode && barcodeKey(barcode),
 ]);
 
-export const { search: searchParties } = searchOver(({ phone, gstin }) => [
-  phone,
-  gstin?.toLowerCase(),
-]);
+// A phone number is kept with no trunk zero, brackets or hyphens.
+const asDialled = (word) => word.replace(/^\(?0+|[()-]/g, '') || word;
+
+export const { search: searchParties } = searchOver(
+  ({ phone, gstin }) => [phone, gstin?.toLowerCase()],
+  asDialled,
+);

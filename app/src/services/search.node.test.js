@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { findByCode, searchProducts } from './search.js';
+import { findByCode, searchParties, searchProducts } from './search.js';
 
 const products = [
   { name: 'Annam Basmati Rice 5 kg', sku: 'TEA-9' },
@@ -28,6 +28,21 @@ test('a UPC is found with or without its leading zero', () => {
 test('a blank code, or part of one, is no product', () => {
   for (const code of ['', ' ', 'TEA-', '12345678905'])
     assert.equal(findByCode(products, code), undefined);
+});
+
+test('a phone number is found however it is written', () => {
+  const parties = [
+    { name: 'Asha', phone: '+919876543210' },
+    { name: 'Bala', phone: '+919876500000' },
+  ];
+  for (const typed of [
+    '09876543210',
+    '98765-43210',
+    '+91 98765 43210',
+    '(+91) 98765 43210',
+    '+91-9876543210',
+  ])
+    assert.deepEqual(searchParties(parties, typed), [parties[0]], typed);
 });
 
 test('a search sees the list as it is now, whether a stock, a name or a code changed', () => {
