@@ -71,12 +71,15 @@ function FirstSave({ op }) {
   );
 }
 
-export const DraftStatus = ({ op: { refusal, kind } }) =>
-  refusal ? (
-    <Notice tone="bad" title="This bill was refused" message={refusal.message} />
-  ) : (
-    <Notice message={ON_ITS_WAY[kind]} />
-  );
+export function DraftStatus({ op: { refusal, kind, draft } }) {
+  if (!refusal) return <Notice message={ON_ITS_WAY[kind]} />;
+  // The server does not name a product that it no longer has.
+  const gone =
+    refusal.code === 'not_found' &&
+    draft.lines.find((line) => line.productId === refusal.details?.productId);
+  const message = gone ? `${gone.name} is no longer in the catalogue.` : refusal.message;
+  return <Notice tone="bad" title="This bill was refused" message={message} />;
+}
 
 /** While its outcome is unknown a draft cannot be edited, since the server may already have it. */
 export const DraftInvoice = ({ op }) => (

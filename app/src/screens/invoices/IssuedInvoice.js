@@ -68,6 +68,8 @@ function SellerActions({ invoice }) {
 export const IssuedInvoice = ({ invoice }) => (
   <>
     <InvoiceDocument
+      // Once cancelled, it returns to its top, which says so.
+      key={invoice.status}
       invoice={invoice}
       below={useMember().can('bill') && <SellerActions invoice={invoice} />}
     />
