@@ -3,6 +3,8 @@ import { invalidInput } from './refusal.js';
 
 export const UNITS = ['pcs', 'box', 'kg', 'ltr', 'pack'];
 
+const PLURALS = { box: 'boxes', pack: 'packs' };
+
 export const allowsFractions = (unit) => unit === 'kg' || unit === 'ltr';
 
 /** Quantities are exact in thousandths: "2.5" gives 2500. */
@@ -15,7 +17,10 @@ export const formatQty = (qty, unit) => `${withIndianGroups(qty)} ${unit}`;
 
 export function requireUnitDecimals({ name, unit }, qty, field = 'qty') {
   if (!allowsFractions(unit) && toMilli(qty) % 1000 !== 0) {
-    throw invalidInput(`${name} is counted in whole ${unit}, so ${qty} is not possible.`, field);
+    throw invalidInput(
+      `${name} is counted in whole ${PLURALS[unit] ?? unit}, so ${qty} is not possible.`,
+      field,
+    );
   }
 }
 

@@ -8,9 +8,12 @@ import { backend, openStockedShop } from './outside';
 
 export const sees = async (text) => (await screen.findAllByText(text))[0];
 
+/** As a screen reader presses: at no particular spot. */
+export const press = (element) => fireEvent.press(element, { nativeEvent: {} });
+
 /** Of several buttons with that name, the last is a dialog's. */
 export async function tap(name) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+  press((await screen.findAllByRole('button', { name })).at(-1));
 }
 
 export const type = async (label, text) =>

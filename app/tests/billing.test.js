@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { untilCached } from '../testing/files';
 import { device, nativeError } from '../testing/nativeModules';
 import { network, NO_NETWORK, WIFI } from '../testing/network';
 import { backend, nodeFetch } from '../testing/outside';
-import { billTwoBags, kill, launch, signInToNewShop, sees, tap } from '../testing/phone';
+import { billTwoBags, kill, launch, press, sees, signInToNewShop, tap } from '../testing/phone';
 
 const NUMBER = 'BB/26-27/0001';
 const A4_PDF = { name: 'BB-26-27-0001.pdf', width: 595, height: 842, textZoom: 100 };
@@ -62,8 +62,8 @@ describe('a saved bill', () => {
     kill();
     network.changeTo(NO_NETWORK);
     launch();
-    fireEvent.press(await screen.findByLabelText('Bills'));
-    fireEvent.press(await sees(new RegExp(NUMBER)));
+    press(await screen.findByLabelText('Bills'));
+    press(await sees(new RegExp(NUMBER)));
 
     expect(await handedTo(device.shareSheet, 'Share PDF')).toEqual(online);
   });

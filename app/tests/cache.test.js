@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { RefreshControl } from 'react-native';
 import { cacheStorage } from '../src/services/cacheStorage';
@@ -7,7 +7,7 @@ import { fileHolding, keptFiles, untilCached } from '../testing/files';
 import { device } from '../testing/nativeModules';
 import { network, NO_NETWORK } from '../testing/network';
 import { backend, generateSample } from '../testing/outside';
-import { kill, launch, launchAndSignIn, SEARCH, sees, tap, type } from '../testing/phone';
+import { kill, launch, launchAndSignIn, press, SEARCH, sees, tap, type } from '../testing/phone';
 
 const ANDROID_ROW_BYTES = 2_000_000;
 
@@ -37,9 +37,9 @@ describe('with 10,000 products and 2,000 parties', () => {
     await tap('New bill');
     await tap('Customer: Walk-in');
     await type('Search name, phone or GSTIN', customer.name);
-    fireEvent.press(await sees(customer.name));
+    press(await sees(customer.name));
     await type(SEARCH, product.barcode);
-    fireEvent.press(await sees(product.name));
+    press(await sees(product.name));
     await tap('Save');
     await sees('Draft bill');
     expect(await sees(customer.name)).toBeOnTheScreen();
@@ -73,8 +73,8 @@ describe('with 10,000 products and 2,000 parties', () => {
 
   test('signing out removes the cache and the token', async () => {
     launch();
-    fireEvent.press(await screen.findByLabelText(/More/));
-    fireEvent.press(await sees('Settings'));
+    press(await screen.findByLabelText(/More/));
+    press(await sees('Settings'));
     await tap('Sign out');
     await sees('Sign out?');
     await tap('Sign out');

@@ -1,8 +1,8 @@
 // The browser journeys cannot see what only a phone refuses, nor the pickers that only it has.
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { device } from '../testing/nativeModules';
 import { backend, generateSample } from '../testing/outside';
-import { launchAndSignIn, sees, tap } from '../testing/phone';
+import { launchAndSignIn, press, sees, tap } from '../testing/phone';
 
 let contacts;
 
@@ -25,7 +25,7 @@ const BACK = Symbol('back');
 async function walk(...steps) {
   for (const step of steps) {
     if (step === BACK) await tap('Back');
-    else fireEvent.press((await screen.findAllByText(step)).at(-1));
+    else press((await screen.findAllByText(step)).at(-1));
     await waitFor(() => expect(screen.queryAllByRole('progressbar').length).toBe(0));
     expect(looseText(screen.toJSON())).toEqual([]);
   }

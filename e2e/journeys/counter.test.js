@@ -1,33 +1,25 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { openStockedShop } from '../../server/testing/shop.js';
 import { assertHas } from '../../server/testing/suite.js';
 import { worldForFile } from '../support/journey.js';
 import {
+  BARCODE,
   chooseCustomer,
   numbered,
   RICE,
   SEARCH,
   seesTotal,
   starting,
+  TEAS,
   typeBill,
 } from '../support/steps.js';
 
 const world = await worldForFile();
-const BARCODE = '8901234567890';
-
-async function clerkAtCounter({ goods = [], ...options } = {}) {
-  const shop = await openStockedShop(world.backend, { product: { barcode: BARCODE } });
-  for (const name of goods) await shop.addProduct({ name });
-  const staff = await shop.admit('staff');
-  const invoices = () => shop.owner.all('/invoices');
-  return { invoices, phone: await world.phone(staff.contact, options) };
-}
 
 test('check 12: with the camera denied, scanning is hidden and a typed barcode works', async () => {
   // Chromium on Linux has no decoder, and would hide the button for that reason alone.
   const prepare = (context) => context.addInitScript(() => (window.BarcodeDetector = class {}));
-  const { phone } = await clerkAtCounter({ prepare });
+  const { phone } = await world.clerkAtCounter({ prepare });
   await phone.tap('New bill');
   await phone.tap('Scan barcode');
   await phone.control('Scan barcode').waitFor({ state: 'detached' });
@@ -42,7 +34,7 @@ test('check 12: with the camera denied, scanning is hidden and a typed barcode w
 
 test("a customer's five-line bill takes at most 14 taps from the Dashboard", async () => {
   const goods = ['Toor Dal 1kg', 'Sunflower Oil 1L', 'Assam Tea 250g', 'Bath Soap'];
-  const { invoices, phone } = await clerkAtCounter({ goods });
+  const { invoices, phone } = await world.clerkAtCounter({ goods });
   const { keyboard } = phone.page;
   const searches = ['5kg basm', 'dal', 'sunf', 'tea', 'soap'];
   phone.taps = 0;
@@ -65,7 +57,7 @@ test("a customer's five-line bill takes at most 14 taps from the Dashboard", asy
 
 test('quantity, total and Save stay above the keyboard of a 360 × 640 phone', async () => {
   const aboveKeyboard = { width: 360, height: 340 };
-  const { phone } = await clerkAtCounter({ viewport: aboveKeyboard });
+  const { phone } = await world.clerkAtCounter({ viewport: aboveKeyboard });
   async function assertInView() {
     const quantity = phone.field(`Quantity of ${RICE}`);
     await quantity.fill('3');
@@ -88,8 +80,7 @@ test('quantity, total and Save stay above the keyboard of a 360 × 640 phone', a
 });
 
 test('scrolling reaches the last product of a long catalogue', async () => {
-  const goods = Array.from({ length: 60 }, (_, index) => `Tea ${index + 10}`);
-  const { phone } = await clerkAtCounter({ goods });
+  const { phone } = await world.clerkAtCounter({ goods: TEAS });
   await phone.tap('New bill');
   await phone.fill(SEARCH, 'tea');
   await phone.control(/^Tea 10/).hover();
@@ -102,7 +93,7 @@ test('scrolling reaches the last product of a long catalogue', async () => {
 });
 
 test('the bill being typed survives leaving the screen and killing the app', async () => {
-  const { phone } = await clerkAtCounter();
+  const { phone } = await world.clerkAtCounter();
   await typeBill(phone, 4, { customer: 'Ganesh Kirana' });
   for (const leave of [() => phone.tap('Back'), phone.restart]) {
     await leave();
@@ -113,7 +104,7 @@ test('the bill being typed survives leaving the screen and killing the app', asy
 });
 
 test('a double tap on Save makes one invoice', async () => {
-  const { invoices, phone } = await clerkAtCounter();
+  const { invoices, phone } = await world.clerkAtCounter();
   await typeBill(phone, 2);
   await phone.control('Save').evaluate((button) => [button.click(), button.click()]);
   await phone.sees(numbered(1));
@@ -122,7 +113,7 @@ test('a double tap on Save makes one invoice', async () => {
 });
 
 test('a slow save still shows its invoice to a clerk who has moved on', async () => {
-  const { invoices, phone } = await clerkAtCounter();
+  const { invoices, phone } = await world.clerkAtCounter();
   await typeBill(phone, 2);
   const held = new Promise((hold) => phone.page.route('**/invoices', hold, { times: 1 }));
   await phone.tap('Save');

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { openStockedShop } from '../../server/testing/shop.js';
 import { assertHas } from '../../server/testing/suite.js';
 import { worldForFile } from '../support/journey.js';
-import { numbered, typeBill } from '../support/steps.js';
+import { numbered, RICE, saveBill, typeBill } from '../support/steps.js';
 
 const world = await worldForFile();
 
@@ -61,4 +61,23 @@ test('its maker can withdraw a waiting bill, which stays listed', async () => {
   await staff.tap('Withdraw bill');
   await staff.sees('Withdrawn');
   assertHas(await shop.owner.all('/waiting-bills'), [{ status: 'withdrawn' }]);
+});
+
+test('the owner issues an offline bill for a product that was deleted meanwhile', async () => {
+  const { shop, phone: staff, invoices } = await world.clerkAtCounter();
+  await staff.sees("Today's sales");
+  await staff.rest();
+  await staff.setOffline(true);
+  await saveBill(staff, 2, { customer: 'Ganesh Kirana' });
+  await shop.owner.delete(`/products/${shop.product.id}`);
+  await staff.setOffline(false);
+  await staff.sees(`${RICE} is no longer in the catalogue.`);
+  await staff.tap('Ask owner');
+  await staff.sees('Waiting for owner');
+
+  const owner = await ownerOpensIt(shop);
+  await owner.sees(/has been deleted. Issuing this bill brings it back/);
+  await owner.tap('Issue invoice');
+  await owner.sees(numbered(1));
+  assertHas(await invoices(), [{ lines: [{ name: RICE, qty: '2' }], total: '236.00' }]);
 });

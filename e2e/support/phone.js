@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 const PATIENCE_MS = 30_000;
 const STILL_MS = 150;
+// Any sooner, the app could take two taps for a double tap.
+const BETWEEN_TAPS_MS = 400;
 
 function countFetches() {
   const { fetch } = window;
@@ -51,6 +54,7 @@ export async function openPhone(
   const field = (label) => onTop(page.getByLabel(label, { exact: true }));
   const text = (words) => onTop(page.getByText(words, { exact: true }));
 
+  let fingerFree;
   const phone = {
     page,
     context,
@@ -61,7 +65,9 @@ export async function openPhone(
     /** Names are exact, unless given as patterns. Of several, the last is a dialog's. */
     async tap(name) {
       phone.taps += 1;
+      await fingerFree;
       await control(name).last().click();
+      fingerFree = sleep(BETWEEN_TAPS_MS);
     },
     fill: (label, value) => field(label).fill(value),
     pick: (label, option) => field(label).selectOption({ label: option }),

@@ -1,6 +1,8 @@
 // What a clerk does in several journeys.
 export const SEARCH = 'Search name, SKU or barcode';
 export const RICE = 'Basmati Rice 5kg';
+export const BARCODE = '8901234567890';
+export const TEAS = Array.from({ length: 60 }, (_, index) => `Tea ${index + 10}`);
 
 export const starting = (words) => new RegExp(`^${words}`);
 

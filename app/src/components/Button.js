@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
+import { useDeliberatePress } from '../hooks/useDeliberatePress';
 import { colors, layout, radius, size, space, tones } from '../styles/theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -17,7 +18,7 @@ export function Button({ label, kind = 'primary', icon, danger, busy, disabled, 
       icon={busy ? Spinner : icon && (({ color }) => <Icon name={icon} size={18} color={color} />)}
       disabled={disabled}
       accessibilityLabel={label}
-      onPress={() => onPress()}
+      onPress={useDeliberatePress(onPress)}
       style={[styles.button, kind === 'secondary' && styles.secondary, grow && styles.grow]}
       contentStyle={styles.content}
       labelStyle={styles.label}
@@ -29,13 +30,8 @@ export function Button({ label, kind = 'primary', icon, danger, busy, disabled, 
   );
 }
 
-export const IconButton = ({ icon, label, color = colors.text, onPress, style, ...props }) => (
-  <Touchable
-    aria-label={label}
-    onPress={() => onPress()}
-    style={[styles.icon, layout.centred, style]}
-    {...props}
-  >
+export const IconButton = ({ icon, label, color = colors.text, style, ...props }) => (
+  <Touchable aria-label={label} style={[styles.icon, layout.centred, style]} {...props}>
     <Icon name={icon} color={color} />
   </Touchable>
 );

@@ -42,7 +42,7 @@ export const List = ({
   header,
   footer,
   empty,
-  onEndReached,
+  ...list
 }) => (
   <FlashList
     keyboardShouldPersistTaps="handled"
@@ -53,10 +53,10 @@ export const List = ({
     ListHeaderComponent={header ? <Slot>{header}</Slot> : null}
     ListFooterComponent={footer ? <LateSlot>{footer}</LateSlot> : null}
     ListEmptyComponent={empty}
-    onEndReached={onEndReached}
     refreshControl={<PullToRefresh />}
     tabIndex={0}
     contentContainerStyle={listStyles.content}
+    {...list}
   />
 );
 

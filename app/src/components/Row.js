@@ -5,10 +5,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/**
- * A list's card: a title over details, and at the right a value over a badge or a note. A long title
- * is cut only if the row opens something.
- */
+/** A list's card: a title over details, and at the right a value over a badge or a note. */
 export function Row({ icon, title, details, value, valueTone, note, badge, onPress, children }) {
   const Frame = onPress ? Touchable : View;
   return (
@@ -16,9 +13,7 @@ export function Row({ icon, title, details, value, valueTone, note, badge, onPre
       <View style={[layout.row, styles.content]}>
         {icon && <Icon name={icon} color={colors.accent} />}
         <View style={layout.grow}>
-          <Text kind="strong" numberOfLines={onPress ? 3 : undefined}>
-            {title}
-          </Text>
+          <Text kind="strong">{title}</Text>
           {[details]
             .flat()
             .filter(Boolean)

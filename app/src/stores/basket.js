@@ -44,11 +44,22 @@ export function createBasket(name, blankFields) {
     change({ lines: getState().lines.map(edited) });
   }
 
-  function add(product) {
+  function insert(line, place = Infinity) {
     const { lines } = getState();
-    if (lineOf(product.id)) return;
-    if (lines.length < MAX_LINES) change({ lines: [...lines, lineFor(product)] });
-    else toast(`A ${name} can have at most ${MAX_LINES} lines.`);
+    if (lineOf(line.productId)) return;
+    if (lines.length >= MAX_LINES) return toast(`A ${name} can have at most ${MAX_LINES} lines.`);
+    change({ lines: [...lines.slice(0, place), line, ...lines.slice(place)] });
+  }
+
+  const add = (product) => insert(lineFor(product));
+
+  function remove(productId) {
+    const { id, lines } = getState();
+    const line = lineOf(productId);
+    change({ lines: lines.filter((other) => other !== line) });
+    if (!line || lineOf(productId)) return;
+    const undo = () => getState().id === id && insert(line, lines.indexOf(line));
+    toast(`Removed ${line.name}.`, { label: 'Undo', onPress: undo });
   }
 
   const step = (productId, by) => changeLine(productId, { qty: steppedQty(lineOf(productId), by) });
@@ -62,8 +73,7 @@ export function createBasket(name, blankFields) {
     step,
     persist,
     addOne: (product) => (lineOf(product.id) ? step(product.id, 1) : add(product)),
-    remove: (productId) =>
-      change({ lines: getState().lines.filter((line) => line.productId !== productId) }),
+    remove,
     start: (fields) => change({ ...blank(), ...fields }),
     setSaving: (saving) => setState({ saving }),
     forgetStoredCopy: () => AsyncStorage.removeItem(key),

@@ -1,6 +1,7 @@
 // A basket's line holds what was typed, and the price and rate that were shown for it:
 // { productId, name, unit, minOrderQty, qty, discountPct, unitPrice, gstRate }.
 import {
+  allowsFractions,
   attempt,
   billLineSchema,
   fromMilli,
@@ -28,10 +29,11 @@ const byProduct = oncePer((lines) =>
 
 export const lineIn = ({ lines }, productId) => byProduct(lines).get(productId);
 
-/** One more or one fewer, never below the minimum. */
-export function steppedQty({ qty, minOrderQty }, step) {
-  const milli = attempt(() => toMilli(qty)).value ?? 0;
-  return fromMilli(Math.max(milli + step * 1000, minOrderQty * 1000));
+/** One more or one fewer, never below the minimum, and whole if the unit must be. */
+export function steppedQty({ qty, unit, minOrderQty }, step) {
+  const milli = (attempt(() => toMilli(qty)).value ?? 0) + step * 1000;
+  const whole = (step > 0 ? Math.floor : Math.ceil)(milli / 1000) * 1000;
+  return fromMilli(Math.max(allowsFractions(unit) ? milli : whole, minOrderQty * 1000));
 }
 
 function parseLine(line) {

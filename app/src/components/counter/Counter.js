@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useLocalStore } from '../../hooks/useLocalStore';
 import { haptics } from '../../services/haptics';
 import { findByCode, searchProducts } from '../../services/search';
+import { toast } from '../../stores/feedback';
 import { layout } from '../../styles/theme';
 import { CategoryChips } from '../CategoryChips';
 import { unknownCode, useScanner } from '../scanner/useScanner';
@@ -49,10 +50,19 @@ export function Counter({ basket, products: all, clerk, empty }) {
     picks.setState({ productId: product.id }, true);
   }
 
+  /** Left in place, the text would spoil a hand scanner's next code. */
+  function refuseSearch(text) {
+    haptics.warning();
+    toast(`No product matches "${text}".`);
+    search.setState('');
+  }
+
   function submitSearch() {
-    const text = search.getState();
+    const text = search.getState().trim();
+    if (!text) return;
     const [first] = searchProducts(products, text, 1);
-    if (!text.trim() || !first || (!clerk && first.availability === 'out')) return;
+    if (!first) return refuseSearch(text);
+    if (!clerk && first.availability === 'out') return;
     if (findByCode(products, text)) countProduct(first);
     else pickProduct(first);
   }

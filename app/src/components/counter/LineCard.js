@@ -6,7 +6,7 @@ import { layout, space, tones } from '../../styles/theme';
 import { IconButton } from '../Button';
 import { Problem } from '../form/Labelled';
 import { Text } from '../Text';
-import { LineInput, QuantityInput, QuantityStepper } from './QuantityStepper';
+import { LineInput, QuantityStepper } from './QuantityStepper';
 
 export const LineCard = memo(function LineCard({
   basket,
@@ -26,7 +26,12 @@ export const LineCard = memo(function LineCard({
   const smallField = (key, label, style, placeholder) => (
     <View style={style}>
       <Text kind="caption">{label}</Text>
-      <LineInput aria-label={`${label} of ${name}`} placeholder={placeholder} {...bound(key)} />
+      <LineInput
+        key={productId}
+        aria-label={`${label} of ${name}`}
+        placeholder={placeholder}
+        {...bound(key)}
+      />
     </View>
   );
   const price = `${formatRupees(value?.unitPrice ?? unitPrice)}/${unit}`;
@@ -53,9 +58,11 @@ export const LineCard = memo(function LineCard({
         />
       </View>
       <View style={styles.controls}>
-        <QuantityStepper name={name} onStep={(by) => basket.step(productId, by)}>
-          <QuantityInput line={line} {...bound('qty')} />
-        </QuantityStepper>
+        <QuantityStepper
+          line={line}
+          onStep={(by) => basket.step(productId, by)}
+          {...bound('qty')}
+        />
         {editsDiscount && smallField('discountPct', 'Disc. %', styles.discount, '0')}
         {editsPrice && smallField('unitPrice', 'Price ₹', styles.price)}
       </View>

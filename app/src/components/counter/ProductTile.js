@@ -2,8 +2,8 @@ import { formatQty, formatRupees } from '@wholesale/rules';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { lineIn } from '../../stores/basketLines';
-import { colors, layout, radius, space, tints } from '../../styles/theme';
+import { lineIn, readLine } from '../../stores/basketLines';
+import { colors, layout, radius, space, tints, tones } from '../../styles/theme';
 import { AVAILABILITY } from '../Badge';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -33,7 +33,8 @@ const Facts = memo(function Facts({ tone, showsUnit }) {
   );
 });
 
-const Face = memo(function Face({ tone, showsUnit, qty, ...button }) {
+// It is named by its contents. Android never clears a label, so a reused tile would keep an old one.
+const Face = memo(function Face({ tone, showsUnit, qty, invalid, ...button }) {
   return (
     <Touchable
       testID="product-tile"
@@ -47,9 +48,14 @@ const Face = memo(function Face({ tone, showsUnit, qty, ...button }) {
       {...button}
     >
       <Facts tone={tone} showsUnit={showsUnit} />
-      {Boolean(qty) && (
-        <Text kind="label" numberOfLines={1} style={[styles.pill, styles.count]}>
-          {qty}
+      {qty !== undefined && (
+        <Text
+          kind="label"
+          aria-label={invalid ? 'Needs fixing' : `${qty} added`}
+          numberOfLines={1}
+          style={[styles.pill, styles.count, invalid && styles.invalid]}
+        >
+          {invalid ? 'Fix' : qty}
         </Text>
       )}
     </Touchable>
@@ -59,7 +65,7 @@ const Face = memo(function Face({ tone, showsUnit, qty, ...button }) {
 /** A wholesaler sees the stock figure, and may bill past it. A retailer sees only the badge. */
 export const ProductTile = memo(function ProductTile({ product, useBasket, onPick }) {
   const { id, name, unit, stock, wholesalePrice, availability } = product;
-  const qty = useBasket((typed) => lineIn(typed, id)?.qty);
+  const line = useBasket((typed) => lineIn(typed, id));
   const { label, tone } = AVAILABILITY[availability];
   const forRetailer = stock === undefined;
   const supply = forRetailer ? label : formatQty(stock, unit);
@@ -70,8 +76,8 @@ export const ProductTile = memo(function ProductTile({ product, useBasket, onPic
       <Face
         tone={tone}
         showsUnit={forRetailer}
-        qty={qty}
-        aria-label={qty ? `${name}, ${price}${perUnit}, ${supply}, ${qty} added` : undefined}
+        qty={line?.qty}
+        invalid={Boolean(line && readLine(line).problem)}
         disabled={forRetailer && availability === 'out'}
         onPress={useLatestCallback(() => onPick(product))}
       />
@@ -90,17 +96,18 @@ const styles = StyleSheet.create({
     columnGap: space.xs,
   },
   soldOut: { backgroundColor: colors.fill },
-  name: { width: '100%', fontSize: 14, paddingRight: space.lg },
+  name: { width: '100%', fontSize: 14 },
   pill: { fontSize: 12, paddingHorizontal: 6, borderRadius: radius.pill },
   count: {
     position: 'absolute',
-    top: -space.xs,
+    top: -space.sm,
     right: -space.xs,
     minWidth: 24,
     maxWidth: 80,
-    paddingVertical: 3,
+    paddingVertical: 1,
     textAlign: 'center',
     color: colors.onBar,
     backgroundColor: colors.accent,
   },
+  invalid: { backgroundColor: tones.bad.text },
 });

@@ -1,4 +1,4 @@
-import { createContext, use, useLayoutEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { lineIn, readLine } from '../../stores/basketLines';
@@ -7,96 +7,73 @@ import { IconButton } from '../Button';
 import { Problem } from '../form/Labelled';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { Word, Words } from '../Words';
-import { QuantityInput, QuantityStepper } from './QuantityStepper';
+import { QuantityStepper } from './QuantityStepper';
 
-const Picked = createContext();
-const NOTHING = { pick: {}, line: { name: '' } };
-
-/** Its contents stay mounted between picks, so that a tap has little to draw. */
-function WhilePicked({ basket, picks, children }) {
+/**
+ * The quantity of the product just picked. It stands as the placeholder, so typing replaces it with
+ * nothing to select or delete first.
+ *
+ * `picks` is a store of `{ productId, focus? }`, or of null. Once a quantity is typed, the pick also
+ * holds the one that it `replaced`.
+ */
+export function QuantityBar({ basket, picks, onNext }) {
   const pick = useStore(picks);
   const line = basket.useBasket((typed) => lineIn(typed, pick?.productId));
-  const picked = line ? { pick, line, problem: readLine(line).problem } : NOTHING;
-  return (
-    <View style={line ? styles.bar : layout.hidden}>
-      <Picked value={picked}>
-        <Words value={picked.line}>{children}</Words>
-      </Picked>
-    </View>
-  );
-}
-
-function ProblemOr({ children }) {
-  const { problem } = use(Picked);
-  return problem ? <Problem>{problem}</Problem> : children;
-}
-
-/** The quantity stands as the placeholder, so typing replaces it with nothing to select or delete. */
-function Quantity({ basket, picks, onNext }) {
-  const { pick, line, problem } = use(Picked);
   const input = useRef(null);
   useLayoutEffect(() => {
-    if (pick.focus) input.current.focus();
-    else if (!pick.productId) input.current.blur();
+    if (pick?.focus) input.current?.focus();
   }, [pick]);
+  // Hiding it would be faster, but Android drops the cursor of an input that is being unhidden.
+  if (!line) return null;
 
   const { productId, replaced = line.qty } = pick;
   function type(text) {
     picks.setState({ productId, ...(text && { replaced }) }, true);
     basket.changeLine(productId, { qty: text || replaced });
   }
-  return (
-    <QuantityInput
-      ref={input}
-      line={line}
-      value={'replaced' in pick ? line.qty : ''}
-      placeholder={line.qty}
-      placeholderTextColor={tones.neutral.text}
-      invalid={Boolean(problem)}
-      onChangeText={type}
-      selectTextOnFocus={false}
-      returnKeyType="next"
-      blurOnSubmit={false}
-      onSubmitEditing={onNext}
-    />
-  );
-}
-
-/**
- * The quantity of the product just picked. `picks` is a store of `{ productId, focus? }`, or of null.
- * Once a quantity is typed, the pick also holds the one that it `replaced`.
- */
-export function QuantityBar({ basket, picks, onNext }) {
-  const pickedId = () => picks.getState().productId;
   function step(by) {
-    picks.setState({ productId: pickedId() }, true);
-    basket.step(pickedId(), by);
+    picks.setState({ productId }, true);
+    basket.step(productId, by);
   }
   function remove() {
-    basket.remove(pickedId());
+    basket.remove(productId);
     onNext();
   }
-  const next = () => !readLine(lineIn(basket.getState(), pickedId())).problem && onNext();
+  const { problem } = readLine(line);
+  const next = () => !problem && onNext();
 
   return (
-    <WhilePicked basket={basket} picks={picks}>
+    <View style={styles.bar}>
       <View style={layout.readable}>
-        <ProblemOr>
-          <Text kind="label" numberOfLines={1}>
-            <Word of="name" />
+        {problem ? (
+          <Problem>{problem}</Problem>
+        ) : (
+          <Text kind="label" numberOfLines={2}>
+            {line.name}
           </Text>
-        </ProblemOr>
+        )}
         <View style={styles.controls}>
-          <QuantityStepper onStep={step}>
-            <Quantity basket={basket} picks={picks} onNext={next} />
-          </QuantityStepper>
+          <QuantityStepper
+            ref={input}
+            line={line}
+            autoFocus={pick.focus}
+            value={'replaced' in pick ? line.qty : ''}
+            placeholder={line.qty}
+            placeholderTextColor={tones.neutral.text}
+            invalid={Boolean(problem)}
+            onChangeText={type}
+            onStep={step}
+            selectTextOnFocus={false}
+            returnKeyType="next"
+            blurOnSubmit={false}
+            onSubmitEditing={next}
+          />
           <Text kind="caption" numberOfLines={1} style={layout.grow}>
-            <Word of="unit" />
+            {line.unit}
           </Text>
           <IconButton
             icon="trash-outline"
-            label="Remove this item"
+            label={`Remove ${line.name}`}
             color={tones.bad.text}
             onPress={remove}
           />
@@ -107,7 +84,7 @@ export function QuantityBar({ basket, picks, onNext }) {
           </Touchable>
         </View>
       </View>
-    </WhilePicked>
+    </View>
   );
 }
 

@@ -6,6 +6,8 @@ import { IconButton } from '../Button';
 /**
  * A small number on a line. Paper's input is too slow to have one on each of 100 lines. An unseen
  * copy of the number sets the width, so that no digit is ever cut off.
+ *
+ * Key it by its product: a list reuses its cards, and the cursor would move to another line.
  */
 export const LineInput = ({ invalid, style, ...input }) => (
   <View style={[styles.frame, style]}>
@@ -25,17 +27,7 @@ export const LineInput = ({ invalid, style, ...input }) => (
   </View>
 );
 
-export const QuantityInput = ({ line: { name, unit }, ...input }) => (
-  <LineInput
-    aria-label={`Quantity of ${name}`}
-    inputMode={allowsFractions(unit) ? 'decimal' : 'numeric'}
-    style={styles.quantity}
-    {...input}
-  />
-);
-
-/** Minus and plus, around a `QuantityInput`. `name` tells it from others on the screen. */
-export const QuantityStepper = ({ name = '', onStep, children }) => (
+export const QuantityStepper = ({ line: { productId, name, unit }, onStep, ...input }) => (
   <View style={styles.stepper}>
     <IconButton
       icon="remove"
@@ -43,7 +35,13 @@ export const QuantityStepper = ({ name = '', onStep, children }) => (
       onPress={() => onStep(-1)}
       style={styles.step}
     />
-    {children}
+    <LineInput
+      key={productId}
+      aria-label={`Quantity of ${name}`}
+      inputMode={allowsFractions(unit) ? 'decimal' : 'numeric'}
+      style={styles.quantity}
+      {...input}
+    />
     <IconButton
       icon="add"
       label={`One more ${name}`}

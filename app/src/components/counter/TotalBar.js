@@ -11,7 +11,7 @@ const BarButton = ({ label, busy, onPress, main }) => (
   <Touchable
     aria-label={label}
     aria-busy={busy}
-    onPress={() => onPress()}
+    onPress={onPress}
     style={[layout.centred, styles.button, main && styles.main]}
   >
     {busy ? (
@@ -25,8 +25,10 @@ const BarButton = ({ label, busy, onPress, main }) => (
 );
 
 function RunningTotal({ basket, business, party, note, children }) {
-  const { count, totals } = useTotals(basket, business, party);
-  const total = totals ? formatRupees(totals.total).replace('.00', '') : 'Too large';
+  const { count, unreadable, totals } = useTotals(basket, business, party);
+  const figure = totals ? formatRupees(totals.total).replace('.00', '') : 'Too large';
+  // A total that leaves a line out would be quoted to the customer.
+  const total = unreadable > 0 ? `${unreadable} to fix` : figure;
   return <Words value={{ total, count: dotted(plural(count, 'item'), note) }}>{children}</Words>;
 }
 

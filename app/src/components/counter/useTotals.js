@@ -2,7 +2,7 @@ import { attempt, saleTotals, toApiFields } from '@wholesale/rules';
 import { useMemo } from 'react';
 import { readLine } from '../../stores/basketLines';
 
-/** A basket's `{ count, totals }`, or its `problem`. A line that is still being typed counts as 0. */
+/** A basket's `count` and `totals`, or its `problem`. Its `unreadable` lines count as 0. */
 export function useTotals(basket, business, party) {
   const lines = basket.useBasket((state) => state.lines);
   return useMemo(() => {
@@ -10,6 +10,7 @@ export function useTotals(basket, business, party) {
     const { value, refusal } = attempt(() => saleTotals(bases, business, party));
     return {
       count: lines.length,
+      unreadable: lines.length - bases.length,
       totals: value && toApiFields(value),
       problem: refusal?.message,
     };

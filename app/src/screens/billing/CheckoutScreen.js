@@ -1,4 +1,5 @@
 import { formatDate, formatQty, toMilli } from '@wholesale/rules';
+import { useRef } from 'react';
 import { useShallow } from 'zustand/shallow';
 import { IconButton } from '../../components/Button';
 import { BuyerAddress } from '../../components/counter/BuyerAddress';
@@ -32,6 +33,11 @@ function Checkout({ navigation, business, books, party }) {
   const typed = bill.useBasket(useShallow(({ saving, ...fields }) => fields));
   const { totals, problem } = useTotals(bill, business, party);
   const editsPrice = useMember().can('approveBill');
+  const list = useRef(null);
+  function showLineToFix() {
+    const index = typed.lines.findIndex((line) => readLine(line).problem);
+    if (index > 0) list.current.scrollToIndex({ index });
+  }
   const header = (
     <>
       {typed.date && (
@@ -60,6 +66,8 @@ function Checkout({ navigation, business, books, party }) {
   return (
     <>
       <List
+        ref={list}
+        onLoad={showLineToFix}
         items={typed.lines}
         keyOf={(line) => line.productId}
         renderItem={(line) => (

@@ -2,7 +2,7 @@ import { formatPaise, formatQty, formatRupees, taxableValuePaise, toMilli } from
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Card, Figure } from '../../components/Card';
-import { QuantityInput, QuantityStepper } from '../../components/counter/QuantityStepper';
+import { QuantityStepper } from '../../components/counter/QuantityStepper';
 import { List } from '../../components/List';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
@@ -21,7 +21,7 @@ function Line({ line, showsStock, typed, onType }) {
   const { name, unit, qty, orderedQty, unitPrice, stock } = line;
   const short = showsStock && toMilli(stock) < toMilli(qty);
   function step(by) {
-    const next = steppedQty({ qty: typed, minOrderQty: 0 }, by);
+    const next = steppedQty({ qty: typed, unit, minOrderQty: 0 }, by);
     onType(toMilli(next) > toMilli(orderedQty) ? orderedQty : next);
   }
   return (
@@ -38,9 +38,7 @@ function Line({ line, showsStock, typed, onType }) {
     >
       {onType && (
         <View style={layout.end}>
-          <QuantityStepper name={line.name} onStep={step}>
-            <QuantityInput line={line} value={typed} onChangeText={onType} />
-          </QuantityStepper>
+          <QuantityStepper line={line} value={typed} onChangeText={onType} onStep={step} />
         </View>
       )}
     </Row>
