@@ -11,7 +11,8 @@ import { readLineRows } from '../invoices/read.js';
 import { inBatches, invoiceBatches } from './batches.js';
 import { cellsWriter, csvStream, digitsCell } from './csv.js';
 
-const BATCH_SIZE = 200;
+// Larger batches take longer in all, and keep a bill waiting longer.
+const BATCH_SIZE = 50;
 
 // The unit quantity codes of GSTR-1.
 const UNIT_CODES = { pcs: 'PCS', box: 'BOX', kg: 'KGS', ltr: 'LTR', pack: 'PAC' };
