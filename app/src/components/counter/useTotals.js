@@ -1,6 +1,6 @@
 import { attempt, saleTotals, toApiFields } from '@wholesale/rules';
 import { useMemo } from 'react';
-import { readLine } from '../../stores/basketLines';
+import { firstLineProblem, readLine } from '../../stores/basketLines';
 
 /** A basket's `count` and `totals`, or its `problem`. Its `unreadable` lines count as 0. */
 export function useTotals(basket, business, party) {
@@ -12,7 +12,7 @@ export function useTotals(basket, business, party) {
       count: lines.length,
       unreadable: lines.length - bases.length,
       totals: value && toApiFields(value),
-      problem: refusal?.message,
+      problem: firstLineProblem(lines) ?? refusal?.message,
     };
   }, [lines, business, party]);
 }
