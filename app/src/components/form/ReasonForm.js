@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { closeScreen } from '../../hooks/closeScreen';
 import { useSavingForm } from '../../hooks/useSavingForm';
 import { Card } from '../Card';
 import { Screen } from '../Screen';
@@ -13,7 +14,7 @@ export function ReasonForm({ title, schema, optional, hint, save }) {
     defaultValues: { reason: '' },
     async save(fields) {
       await save(fields);
-      navigation.goBack();
+      closeScreen(navigation);
     },
   });
   return (

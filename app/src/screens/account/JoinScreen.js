@@ -3,6 +3,7 @@ import { Card } from '../../components/Card';
 import { TextField } from '../../components/form/fields';
 import { Form } from '../../components/form/Form';
 import { Screen } from '../../components/Screen';
+import { closeScreen } from '../../hooks/closeScreen';
 import { joinBusiness, lookUpInvite } from '../../hooks/members';
 import { useSavingForm } from '../../hooks/useSavingForm';
 import { confirm } from '../../stores/feedback';
@@ -18,7 +19,7 @@ export function JoinScreen({ navigation }) {
       if (!(await confirm({ title: `Join ${businessName}?`, message, label: 'Ask to join' })))
         return;
       await joinBusiness(fields);
-      navigation.goBack();
+      closeScreen(navigation);
     },
   });
   return (

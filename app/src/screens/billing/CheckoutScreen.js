@@ -13,6 +13,7 @@ import { standingOf } from '../../components/partyText';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Empty, Loaded } from '../../components/States';
+import { closeScreen } from '../../hooks/closeScreen';
 import { useMember } from '../../hooks/useMember';
 import { readLine } from '../../stores/basketLines';
 import { bill } from '../../stores/bill';
@@ -97,6 +98,7 @@ function Checkout({ navigation, business, books, party }) {
 
 export function CheckoutScreen({ navigation }) {
   const { queries, ...context } = useBillContext();
+  const saving = bill.useBasket((typed) => typed.saving);
   async function clear() {
     const message = bill.getState().date
       ? 'The refused draft stays in Bills.'
@@ -104,18 +106,20 @@ export function CheckoutScreen({ navigation }) {
     if (!(await confirm({ title: 'Clear this bill?', message, label: 'Clear bill', danger: true })))
       return;
     bill.start();
-    navigation.goBack();
+    closeScreen(navigation);
   }
   return (
     <Screen
       title="Review bill"
       actions={
-        <IconButton
-          icon="trash-outline"
-          label="Clear bill"
-          color={tones.bad.text}
-          onPress={clear}
-        />
+        !saving && (
+          <IconButton
+            icon="trash-outline"
+            label="Clear bill"
+            color={tones.bad.text}
+            onPress={clear}
+          />
+        )
       }
     >
       <Loaded queries={queries}>{() => <Checkout navigation={navigation} {...context} />}</Loaded>

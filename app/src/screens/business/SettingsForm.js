@@ -4,6 +4,7 @@ import { Form } from '../../components/form/Form';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
 import { changeBusiness, useBusiness } from '../../hooks/business';
+import { closeScreen } from '../../hooks/closeScreen';
 import { useSavingForm } from '../../hooks/useSavingForm';
 
 function LoadedForm({ business, schema, valuesOf, fields }) {
@@ -14,7 +15,7 @@ function LoadedForm({ business, schema, valuesOf, fields }) {
     defaultValues: valuesOf(business),
     async save(all, { changes }) {
       await changeBusiness(queryClient, changes);
-      navigation.goBack();
+      closeScreen(navigation);
     },
   });
   return <Form saving={saving}>{fields(business)}</Form>;

@@ -8,6 +8,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
 import { plural, Text } from '../../components/Text';
+import { closeScreen } from '../../hooks/closeScreen';
 import { cancelInvoice, useInvoice } from '../../hooks/invoices';
 import { useSavingForm } from '../../hooks/useSavingForm';
 import { clock } from '../../stores/api';
@@ -58,7 +59,7 @@ function Cancellation({ navigation, invoice }) {
     asksBeforeLeaving: false,
     async save(fields) {
       await cancelInvoice(queryClient, id, fields);
-      navigation.goBack();
+      closeScreen(navigation);
     },
   });
   return (

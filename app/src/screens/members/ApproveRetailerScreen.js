@@ -5,6 +5,7 @@ import { PartyList } from '../../components/PartyList';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useBooks } from '../../hooks/books';
+import { closeScreen } from '../../hooks/closeScreen';
 import { approveMember } from '../../hooks/members';
 import { useAction } from '../../hooks/useAction';
 import { confirm } from '../../stores/feedback';
@@ -19,7 +20,7 @@ export function ApproveRetailerScreen({ navigation, route }) {
     if (!(await confirm({ title: `Link to ${party.name}?`, message, label: 'Link and approve' })))
       return;
     await approveMember(id, party.id);
-    navigation.goBack();
+    closeScreen(navigation);
   });
   const prefill = { name, phone: isEmail(contact) ? null : contact };
   const header = () => (

@@ -8,6 +8,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
 import { useBusiness } from '../../hooks/business';
+import { closeScreen } from '../../hooks/closeScreen';
 import { approveMember } from '../../hooks/members';
 import { changeParty, createParty, queueCustomer } from '../../hooks/parties';
 import { useMember } from '../../hooks/useMember';
@@ -74,7 +75,7 @@ function PartyForm({ navigation, business, party, kind, prefill, forBill, forMem
 
       if (forBill) chooseCustomer(id);
       if (forMember) await approveMember(forMember, id);
-      navigation.goBack();
+      closeScreen(navigation);
     },
   });
   return (

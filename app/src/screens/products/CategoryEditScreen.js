@@ -5,6 +5,7 @@ import { TextField } from '../../components/form/fields';
 import { Form } from '../../components/form/Form';
 import { Screen } from '../../components/Screen';
 import { deleteCategory, saveCategory } from '../../hooks/categories';
+import { closeScreen } from '../../hooks/closeScreen';
 import { useAction } from '../../hooks/useAction';
 import { useSavingForm } from '../../hooks/useSavingForm';
 
@@ -15,13 +16,13 @@ export function CategoryEditScreen({ navigation, route }) {
     defaultValues: { name },
     async save(fields) {
       await saveCategory(id, fields);
-      navigation.goBack();
+      closeScreen(navigation);
     },
   });
   // Only an empty category can go, so there is nothing to warn of.
   const remove = useAction(async () => {
     await deleteCategory(id);
-    navigation.goBack();
+    closeScreen(navigation);
   });
   return (
     <Screen title={id ? 'Edit category' : 'New category'}>

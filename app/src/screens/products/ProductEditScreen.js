@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
 import { useBusiness } from '../../hooks/business';
 import { useCategories } from '../../hooks/categories';
+import { closeScreen } from '../../hooks/closeScreen';
 import { changeProduct, createProduct, deleteProduct } from '../../hooks/products';
 import { showRefusal, useAction } from '../../hooks/useAction';
 import { asFormValues, useSavingForm } from '../../hooks/useSavingForm';
@@ -31,7 +32,7 @@ const NEW_PRODUCT = { unit: 'pcs', minOrderQty: 1, reorderLevel: 0, active: true
 function DeleteButton({ navigation, product: { id, name, active } }) {
   const archive = useAction(async () => {
     await changeProduct(id, { active: false });
-    navigation.goBack();
+    closeScreen(navigation);
   });
   async function onRefusal(refusal) {
     if (refusal.code !== 'product_in_use' || !active) return showRefusal(refusal);
@@ -81,7 +82,7 @@ function ProductForm({ navigation, product, gstRates, categories }) {
       : asFormValues({ ...NEW_PRODUCT, categoryId }, [...FIELDS, 'openingStock', 'openingCost']),
     async save(fields, { id, changes }) {
       await (product ? changeProduct(product.id, changes) : createProduct({ ...fields, id }));
-      navigation.goBack();
+      closeScreen(navigation);
     },
   });
   return (
