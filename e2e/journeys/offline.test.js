@@ -80,10 +80,11 @@ test('a refused draft stays in view, and holds up no other bill', async () => {
   await phone.control('Ask owner').waitFor();
   assert.equal(await phone.control('Discard').count(), 0);
 
-  // Emptying its fix starts another sale, which must not take its place.
+  // Its fix cannot be emptied. Clearing it starts another sale, which must not take its place.
   await phone.tap('Fix bill');
   await phone.tap(`Remove ${RICE}`);
-  await phone.tap('Add items');
+  await phone.sees(/^Add the right item first/);
+  for (const step of ['Dismiss', 'Clear bill', 'Clear bill']) await phone.tap(step);
   await addLine(phone, DAL, 2);
   await phone.tap('Save');
   await phone.sees(numbered(3));

@@ -1,6 +1,7 @@
 // A hurried clerk's slips must not change the bill unseen.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { billOf } from '../../server/testing/shop.js';
 import { worldForFile } from '../support/journey.js';
 import {
   addLine,
@@ -105,6 +106,37 @@ test("a hand scanner's unknown code is reported, and does not spoil the next", a
   const { phone } = await world.clerkAtCounter();
   await phone.tap('New bill');
   await phone.field(SEARCH).pressSequentially(`8909999999999\n${BARCODE}\n`);
-  await phone.sees('No product matches "8909999999999".');
+  await phone.sees('Nothing was added for "8909999999999".');
   await seesTotal(phone, '₹118');
+});
+
+test('a quantity typed into search picks no product', async () => {
+  const { phone } = await world.clerkAtCounter();
+  await phone.tap('New bill');
+  await phone.field(SEARCH).pressSequentially('5\n');
+  await phone.sees('Nothing was added for "5".');
+  assert.equal(await phone.control('Save').count(), 0);
+});
+
+test('a part payment is named beside Save, and does not outlast a bill that was left empty', async () => {
+  const { phone } = await world.clerkAtCounter();
+  await typeBill(phone, 2, { customer: 'Ganesh Kirana' });
+  for (const step of ['Review', 'UPI']) await phone.tap(step);
+  await phone.fill('Amount paid ₹', '100');
+  await phone.sees('1 item · UPI, ₹100 paid');
+  for (const step of [`Remove ${RICE}`, 'Dismiss', 'Back', 'Back']) await phone.tap(step);
+  await typeBill(phone, 2, { customer: 'Ganesh Kirana' });
+  await phone.sees('1 item · Credit');
+});
+
+test('billing a walk-in again keeps their way of paying', async () => {
+  const { shop, phone } = await world.clerkAtCounter();
+  const { id } = await shop.owner.post('/invoices', {
+    ...billOf(shop.product, 1),
+    payment: { mode: 'upi' },
+  });
+  await shop.owner.post(`/invoices/${id}/cancel`);
+  await phone.foreground();
+  for (const step of ['Bills', numbered(1), 'Bill again']) await phone.tap(step);
+  await phone.sees('1 item · UPI');
 });

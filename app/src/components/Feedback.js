@@ -40,7 +40,14 @@ function Question() {
   if (!question) return null;
   const { title, message, choices, dismissLabel, answer } = question;
   return (
-    <Dialog visible onDismiss={() => answer()} style={styles.dialog}>
+    // A tap outside it may be the second half of the double tap that raised it.
+    <Dialog
+      visible
+      dismissable={false}
+      dismissableBackButton
+      onDismiss={() => answer()}
+      style={styles.dialog}
+    >
       <View role="dialog" aria-label={title} style={styles.dialogContent}>
         <Heading>{title}</Heading>
         <ScrollView tabIndex={0}>

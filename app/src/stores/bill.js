@@ -3,8 +3,7 @@ import { createBasket } from './basket';
 import { firstLineProblem, lineFor, validLines } from './basketLines';
 import { toast } from './feedback';
 
-/** The bill being typed. It has a `date` only when it is a refused draft being fixed. */
-export const bill = createBasket('bill', {
+const basket = createBasket('bill', {
   partyId: null,
   paymentMode: null,
   paidAmount: '',
@@ -12,12 +11,16 @@ export const bill = createBasket('bill', {
   date: null,
 });
 
-// Otherwise the next sale would take the refused bill's id, and its place.
-bill.useBasket.subscribe(({ date, lines }) => {
-  if (!date || lines.length > 0) return;
-  bill.start();
-  toast('This is now a new bill. The refused one stays in Bills.');
-});
+/** The bill being typed. It has a `date` only when it is a refused draft being fixed. */
+export const bill = {
+  ...basket,
+  remove(productId) {
+    const { date, lines } = basket.getState();
+    // Once emptied, a fix could not be told from the next sale, which would take its place.
+    if (date && lines.length === 1) toast('Add the right item first, or clear the bill in Review.');
+    else basket.remove(productId);
+  },
+};
 
 /** Credit for a named customer and cash for a walk-in, until another is chosen. */
 export function paymentModeOf({ partyId, paymentMode }) {
@@ -72,7 +75,9 @@ export function startBillAgain(invoice, productsById) {
       discountPct: String(discountPct || ''),
     });
   });
-  bill.start({ partyId: invoice.partyId, lines });
+  // A customer's payment may have been kept as an advance, so it is not taken again unasked.
+  const paymentMode = invoice.partyId ? null : invoice.payment.mode;
+  bill.start({ partyId: invoice.partyId, paymentMode, lines });
   return invoice.lines.filter((line) => !isSold(line)).map((line) => line.name);
 }
 

@@ -53,7 +53,7 @@ export function Counter({ basket, products: all, clerk, empty }) {
   /** Left in place, the text would spoil a hand scanner's next code. */
   function refuseSearch(text) {
     haptics.warning();
-    toast(`No product matches "${text}".`);
+    toast(`Nothing was added for "${text}".`);
     search.setState('');
   }
 
@@ -61,9 +61,11 @@ export function Counter({ basket, products: all, clerk, empty }) {
     const text = search.getState().trim();
     if (!text) return;
     const [first] = searchProducts(products, text, 1);
-    if (!first) return refuseSearch(text);
+    const isCode = Boolean(findByCode(products, text));
+    // Bare digits are a code or a stray quantity, and must not pick "Rice 5kg".
+    if (!first || (!isCode && /^[\d.]+$/.test(text))) return refuseSearch(text);
     if (!clerk && first.availability === 'out') return;
-    if (findByCode(products, text)) countProduct(first);
+    if (isCode) countProduct(first);
     else pickProduct(first);
   }
 

@@ -69,7 +69,8 @@ export const ProductTile = memo(function ProductTile({ product, useBasket, onPic
   const { label, tone } = AVAILABILITY[availability];
   const forRetailer = stock === undefined;
   const supply = forRetailer ? label : formatQty(stock, unit);
-  const price = formatRupees(wholesalePrice);
+  const { value, problem } = line ? readLine(line) : {};
+  const price = formatRupees(value?.unitPrice ?? wholesalePrice);
   const perUnit = forRetailer ? `/${unit}` : '';
   return (
     <Words value={{ name, price, perUnit, supply }}>
@@ -77,7 +78,7 @@ export const ProductTile = memo(function ProductTile({ product, useBasket, onPic
         tone={tone}
         showsUnit={forRetailer}
         qty={line?.qty}
-        invalid={Boolean(line && readLine(line).problem)}
+        invalid={Boolean(problem)}
         disabled={forRetailer && availability === 'out'}
         onPress={useLatestCallback(() => onPick(product))}
       />

@@ -40,7 +40,7 @@ export function TotalBar({ basket, main, other, ...sale }) {
       <View style={styles.bar}>
         <RunningTotal basket={basket} {...sale}>
           <View style={styles.figures}>
-            <Text kind="caption" numberOfLines={1} style={styles.count}>
+            <Text kind="caption" style={styles.count}>
               <Word of="count" />
             </Text>
             <Text kind="heading" figures style={styles.light} testID="running-total">

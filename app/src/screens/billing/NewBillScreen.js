@@ -1,3 +1,4 @@
+import { useLayoutEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { Counter } from '../../components/counter/Counter';
 import { Icon } from '../../components/Icon';
@@ -42,6 +43,10 @@ function GstinReminder({ navigation }) {
 export function NewBillScreen({ navigation }) {
   const { queries, business, books, party } = useBillContext();
   const fixing = bill.useBasket(({ date }) => date !== null);
+  useLayoutEffect(() => {
+    // A bill that was left empty must not hand its customer or payment to the next.
+    if (bill.getState().lines.length === 0) bill.start();
+  }, []);
   const customer = (
     <CustomerButton
       name={party?.name ?? 'Walk-in'}

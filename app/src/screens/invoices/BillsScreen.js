@@ -119,6 +119,8 @@ export function BillsScreen({ navigation, route }) {
         )}
       </Toolbar>
       <PagedList
+        // A new search starts at its newest match.
+        key={JSON.stringify(filters)}
         list={list}
         renderItem={renderInvoice}
         header={bills && <Unnumbered navigation={navigation} />}
