@@ -67,7 +67,13 @@ test('check 7: the owner hears of a new order, and the retailer sees it accepted
   await owner.tap('1 Orders alert');
   await owner.tap(/^Ganesh Kirana.*Placed$/);
   await owner.sees('By Friday');
+  await owner.fill(`Quantity of ${RICE}`, '');
+  await owner.tap('Accept');
+  await owner.sees(`${RICE}: Quantity is required.`);
+  await owner.tap('OK');
+  await owner.fill(`Quantity of ${RICE}`, '4');
   await owner.tap(`One less ${RICE}`);
+  await owner.sees('3 pcs × ₹100.00');
   await owner.tap('Accept');
   await owner.seesFigure('Status', 'Accepted');
 

@@ -37,8 +37,8 @@ function useLeaveQuestion(shouldAsk) {
 /**
  * A form that is checked by the backend's own schema, and keeps its input through any failure.
  *
- * `save(fields, { id, changes })` gets the parsed fields, an `id` that stays the same through every
- * retry, and the `changes` alone, so that an edit does not undo someone else's.
+ * `save(fields, { id, typed, changes })` gets the parsed fields, an `id` that stays the same through
+ * every retry, the text as `typed`, and the `changes` alone, so that an edit does not undo another's.
  */
 export function useSavingForm({ schema, defaultValues, save, asksBeforeLeaving = true }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
@@ -51,7 +51,7 @@ export function useSavingForm({ schema, defaultValues, save, asksBeforeLeaving =
     const changed = Object.entries(fields).filter(([name]) => dirtyFields[name]);
     saving.current = true;
     try {
-      await save(fields, { id, changes: Object.fromEntries(changed) });
+      await save(fields, { id, typed: form.getValues(), changes: Object.fromEntries(changed) });
     } catch (error) {
       saving.current = false;
       throw error;

@@ -32,7 +32,7 @@ export function createBasket(name, blankFields) {
 
   /** Nothing changes while it is being saved, as the change would be lost. */
   function change(fields) {
-    if (getState().saving) return;
+    if (getState().saving) return toast(`That was not changed, as the ${name} was being saved.`);
     setState(fields);
     persist();
   }

@@ -15,14 +15,23 @@ function Refusals({ short }) {
 
 /** The body and pinned button of a `useSavingForm`. A `short` form is all in view at once. */
 export const Form = ({
-  saving: { form, submit, busy },
+  saving: { form, submit, busy, unanswered },
   submitLabel = 'Save',
   danger,
   short,
   children,
 }) => (
   <FormProvider {...form}>
-    <Body>{children}</Body>
+    <Body>
+      {unanswered && (
+        <Notice
+          tone="warn"
+          title="This entry may already be saved"
+          message="The server did not answer. Save it again to make sure. It cannot count twice."
+        />
+      )}
+      {children}
+    </Body>
     <Footer>
       <Refusals short={short} />
       <Button label={submitLabel} danger={danger} busy={busy} onPress={submit} />

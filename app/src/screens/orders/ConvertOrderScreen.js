@@ -26,9 +26,12 @@ import { useMember } from '../../hooks/useMember';
 import { askOwner } from '../../hooks/waitingBills';
 import { clock } from '../../stores/api';
 import { parseOrRefuse, typedSettlement } from '../../stores/bill';
-import { toast } from '../../stores/feedback';
+import { tell, toast } from '../../stores/feedback';
 
-function useConversion(navigation, orderId) {
+const PAYMENT_ADVICE =
+  "If that bill does not show this payment, record it in the customer's ledger.";
+
+function useConversion(navigation, orderId, fields) {
   const queryClient = useQueryClient();
   const approves = useMember().can('approveBill');
   const [waitingId] = useState(randomUUID);
@@ -42,7 +45,8 @@ function useConversion(navigation, orderId) {
     // Someone else was first, or an earlier try did arrive.
     const { invoiceId, waitingBillId, total } = refusal.details ?? {};
     if (invoiceId || waitingBillId) {
-      toast(refusal.message);
+      if (request.payment) tell('Check its payment', `${refusal.message} ${PAYMENT_ADVICE}`);
+      else toast(refusal.message);
       return navigation.replace(invoiceId ? 'Invoice' : 'WaitingBill', {
         id: invoiceId ?? waitingBillId,
       });
@@ -57,7 +61,7 @@ function useConversion(navigation, orderId) {
     await askOwner({ ...request, id: waitingId, orderId });
     navigation.replace('WaitingBill', { id: waitingId });
   }
-  return useAction((fields) => convert(parseOrRefuse(conversionSchema, fields)));
+  return useAction(() => convert(parseOrRefuse(conversionSchema, fields)));
 }
 
 function Conversion({ navigation, order, business, party, products }) {
@@ -72,7 +76,10 @@ function Conversion({ navigation, order, business, party, products }) {
   const { value: draft, refusal } = attempt(() =>
     draftInvoice({ bill, business, party, products, today: clock.today() }),
   );
-  const { run, busy } = useConversion(navigation, order.id);
+  const { run, busy } = useConversion(navigation, order.id, {
+    ...typedSettlement(typed),
+    expectedTotal: draft?.total,
+  });
   return (
     <>
       <Body>
@@ -87,12 +94,7 @@ function Conversion({ navigation, order, business, party, products }) {
         <SummaryCard totals={draft} problem={refusal?.message} business={business} party={party} />
       </Body>
       <Footer>
-        <Button
-          label="Save invoice"
-          disabled={!draft}
-          busy={busy}
-          onPress={() => run({ ...typedSettlement(typed), expectedTotal: draft.total })}
-        />
+        <Button label="Save invoice" disabled={!draft} busy={busy} onPress={run} />
       </Footer>
     </>
   );

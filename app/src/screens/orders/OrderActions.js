@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { acceptanceSchema, isBillableStatus, ORDER_ACTIONS } from '@wholesale/rules';
+import { acceptanceSchema, invalidInput, isBillableStatus, ORDER_ACTIONS } from '@wholesale/rules';
 import { Button } from '../../components/Button';
 import { ButtonRow, Footer } from '../../components/Screen';
 import { advanceOrder } from '../../hooks/orders';
 import { useAction } from '../../hooks/useAction';
 import { useMember } from '../../hooks/useMember';
-import { parseOrRefuse } from '../../stores/bill';
 import { confirm } from '../../stores/feedback';
 
 const BUTTONS = {
@@ -25,19 +24,28 @@ const CANCEL = {
   danger: true,
 };
 
+function acceptanceOf(order, lowered) {
+  const changed = order.lines.filter(({ productId }) => productId in lowered);
+  const lines = changed.map(({ productId }) => ({ productId, qty: lowered[productId] }));
+  const { data, error } = acceptanceSchema.safeParse({ lines });
+  if (data) return data;
+  const [{ path, message }] = error.issues;
+  throw invalidInput(`${changed[path[1]].name}: ${message}`);
+}
+
 /** `lowered` maps a product's id to the quantity typed for accepting. */
-export function OrderActions({ order: { id, status, invoiceId }, lowered }) {
+export function OrderActions({ order, lowered }) {
+  const { id, status, invoiceId } = order;
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { can } = useMember();
   const { run, busy } = useAction(async (action) => {
     if (action === 'cancel' && !(await confirm(CANCEL))) return;
-    const lines = Object.entries(lowered).map(([productId, qty]) => ({ productId, qty }));
     await advanceOrder(
       queryClient,
       id,
       action,
-      action === 'accept' ? parseOrRefuse(acceptanceSchema, { lines }) : undefined,
+      action === 'accept' ? acceptanceOf(order, lowered) : undefined,
     );
   });
   const press = (action) =>

@@ -1,4 +1,12 @@
-import { formatPaise, formatQty, formatRupees, taxableValuePaise, toMilli } from '@wholesale/rules';
+import {
+  attempt,
+  formatPaise,
+  formatQty,
+  formatRupees,
+  fromMilli,
+  taxableValuePaise,
+  toMilli,
+} from '@wholesale/rules';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Card, Figure } from '../../components/Card';
@@ -18,7 +26,8 @@ import { notBilled } from './orderText';
 import { Timeline } from './Timeline';
 
 function Line({ line, showsStock, typed, onType }) {
-  const { name, unit, qty, orderedQty, unitPrice, stock } = line;
+  const { name, unit, orderedQty, unitPrice, stock } = line;
+  const qty = attempt(() => fromMilli(toMilli(typed))).value ?? line.qty;
   const short = showsStock && toMilli(stock) < toMilli(qty);
   function step(by) {
     const next = steppedQty({ qty: typed, unit, minOrderQty: 0 }, by);
@@ -31,7 +40,7 @@ function Line({ line, showsStock, typed, onType }) {
         `${formatQty(qty, unit)} × ${formatRupees(unitPrice)}`,
         qty !== orderedQty && `${formatQty(orderedQty, unit)} ordered`,
       ]}
-      value={formatPaise(taxableValuePaise(line))}
+      value={formatPaise(taxableValuePaise({ ...line, qty }))}
       badge={
         showsStock && { label: `${formatQty(stock, unit)} in stock`, tone: short ? 'bad' : 'good' }
       }
@@ -50,6 +59,7 @@ function Order({ navigation, order }) {
   const [lowered, setLowered] = useState({});
   const { status, note, rejectReason, invoiceId, invoiceNumber, billed } = order;
   const accepts = status === 'placed' && can('decideOrder');
+  const typedQtys = accepts ? lowered : {};
   // A retailer comes to track the order, and a wholesaler to work through its lines.
   const timeline = (
     <Card>
@@ -60,7 +70,12 @@ function Order({ navigation, order }) {
     <>
       {rejectReason && <Notice tone="bad" title="Rejected" message={rejectReason} />}
       <Card title={can('fulfilOrder') ? order.retailerName : undefined}>
-        <Figure strong label="Total with GST" value={formatRupees(order.total)} tone="accent" />
+        <Figure
+          strong
+          label={Object.keys(typedQtys).length > 0 ? 'Total as ordered' : 'Total with GST'}
+          value={formatRupees(order.total)}
+          tone="accent"
+        />
         <Figure label="Status" value={capitalised(status)} />
         {notBilled(order) && <Figure label="Invoice" value={notBilled(order)} tone="warn" />}
       </Card>
@@ -86,7 +101,7 @@ function Order({ navigation, order }) {
     <Line
       line={line}
       showsStock={can('fulfilOrder') && !invoiceId}
-      typed={lowered[line.productId] ?? line.qty}
+      typed={typedQtys[line.productId] ?? line.qty}
       onType={accepts ? (qty) => setLowered({ ...lowered, [line.productId]: qty }) : undefined}
     />
   );

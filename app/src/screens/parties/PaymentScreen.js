@@ -7,17 +7,15 @@ import { FromBooks } from '../../components/FromBooks';
 import { describeStanding } from '../../components/partyText';
 import { Screen } from '../../components/Screen';
 import { recordPayment } from '../../hooks/parties';
-import { useSavingForm } from '../../hooks/useSavingForm';
+import { useEntryForm } from '../../hooks/useEntryForm';
 import { clock } from '../../stores/api';
 
-function PaymentForm({ navigation, party }) {
-  const saving = useSavingForm({
+function PaymentForm({ party }) {
+  const saving = useEntryForm({
     schema: paymentSchema,
     defaultValues: { partyId: party.id, amount: '', mode: 'cash', date: clock.today(), ref: '' },
-    async save(fields, { id }) {
-      await recordPayment({ ...fields, id });
-      navigation.goBack();
-    },
+    subject: party.id,
+    send: recordPayment,
   });
   return (
     <Form saving={saving} submitLabel="Save payment">
@@ -43,10 +41,10 @@ function PaymentForm({ navigation, party }) {
   );
 }
 
-export const PaymentScreen = ({ navigation, route }) => (
+export const PaymentScreen = ({ route }) => (
   <Screen title="Record payment">
     <FromBooks index="partiesById" id={route.params.id}>
-      {(party) => <PaymentForm navigation={navigation} party={party} />}
+      {(party) => <PaymentForm party={party} />}
     </FromBooks>
   </Screen>
 );

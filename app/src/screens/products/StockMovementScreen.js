@@ -8,8 +8,8 @@ import { Form } from '../../components/form/Form';
 import { FromBooks } from '../../components/FromBooks';
 import { Screen } from '../../components/Screen';
 import { recordMovement } from '../../hooks/products';
+import { useEntryForm } from '../../hooks/useEntryForm';
 import { useMember } from '../../hooks/useMember';
-import { useSavingForm } from '../../hooks/useSavingForm';
 import { confirm } from '../../stores/feedback';
 
 // A number pad may have no minus key, so taking stock out is a choice of its own.
@@ -56,7 +56,7 @@ function MovementForm({ navigation, product, parties }) {
   const { can } = useMember();
   const { name, unit, stock } = product;
   const options = CHANGES.filter(({ permission = 'adjustStock' }) => can(permission));
-  const saving = useSavingForm({
+  const saving = useEntryForm({
     schema,
     defaultValues: {
       productId: product.id,
@@ -65,18 +65,14 @@ function MovementForm({ navigation, product, parties }) {
       costPrice: '',
       supplierId: '',
     },
-    async save(fields, { id }) {
+    subject: product.id,
+    send: recordMovement,
+    confirmFirst(fields) {
       const milli = toMilli(fields.qty) * (fields.type === 'damage' ? -1 : 1);
       const left = toMilli(stock) + milli;
       const message = `${name} would stand at ${formatQty(fromMilli(left), unit)}.`;
       const warns = milli < 0 && left < 0 && can('approveBill');
-      if (
-        warns &&
-        !(await confirm({ title: 'Take stock below 0?', message, label: 'Save anyway' }))
-      )
-        return;
-      await recordMovement({ ...fields, id });
-      navigation.goBack();
+      return !warns || confirm({ title: 'Take stock below 0?', message, label: 'Save anyway' });
     },
   });
   return (

@@ -27,7 +27,9 @@ export function usePlaceOrder() {
 
   async function place(expectedTotal) {
     const request = requestOfCart(expectedTotal);
-    const { refusal } = await outcomeOf(placeOrder(queryClient, request));
+    cart.setSaving(true);
+    const placing = placeOrder(queryClient, request).finally(() => cart.setSaving(false));
+    const { refusal } = await outcomeOf(placing);
     if (refusal?.code === 'price_changed') {
       repriceCart((await queryClient.fetchQuery({ ...booksQuery(member), staleTime: 0 })).products);
       const { total } = refusal.details;
